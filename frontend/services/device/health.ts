@@ -1,25 +1,7 @@
-import type { Workout, WorkoutType } from '../../domain/models';
+import type { HealthCopy, HealthWorkout, HeartRateSample, TimeRange } from '../../domain/health';
 
 /** On iOS `granted` and `denied` describe write access only: a denied read looks like no data. */
 export type HealthPermission = 'unavailable' | 'undetermined' | 'denied' | 'granted';
-
-export interface TimeRange {
-  startMs: number;
-  endMs: number;
-}
-
-export interface HeartRateSample {
-  timestampMs: number;
-  bpm: number;
-}
-
-export interface HealthWorkout extends TimeRange {
-  id: string;
-  type: WorkoutType;
-  durationSec: number;
-  distanceM: number | null;
-  calories: number | null;
-}
 
 export interface HealthService {
   /** The store's name as users know it, such as "Apple Health". */
@@ -28,7 +10,7 @@ export interface HealthService {
   requestPermission(): Promise<HealthPermission>;
   openSettings(): Promise<void>;
   /** Replaces any earlier copy. `version` increases with every write of a workout. */
-  saveWorkout(workout: Workout, version: number): Promise<void>;
+  saveWorkout(copy: HealthCopy, version: number): Promise<void>;
   /** Does nothing when the store holds no copy. */
   deleteWorkout(workoutId: string): Promise<void>;
   /** Oldest first. */
