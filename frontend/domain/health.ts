@@ -42,3 +42,23 @@ export function buildHealthCopy(workout: Workout): HealthCopy {
     isManualEntry: workout.origin === 'manual',
   };
 }
+
+export function calculateOverlapMs(a: TimeRange, b: TimeRange): number {
+  return Math.max(0, Math.min(a.endMs, b.endMs) - Math.max(a.startMs, b.startMs));
+}
+
+/**
+ * Sums the part of each amount that falls within `range`, assuming an even rate.
+ * Returns a whole number, or null when the sum is 0.
+ */
+export function sumWithinRange(
+  amounts: (TimeRange & { value: number })[],
+  range: TimeRange,
+): number | null {
+  let sum = 0;
+  for (const amount of amounts) {
+    const overlapMs = calculateOverlapMs(amount, range);
+    if (overlapMs > 0) sum += (amount.value * overlapMs) / (amount.endMs - amount.startMs);
+  }
+  return Math.round(sum) || null;
+}

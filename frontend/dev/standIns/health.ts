@@ -1,6 +1,14 @@
-/** An in-memory health store, with controls for tests, flows and the dev panel. */
-import type { HealthCopy, HealthWorkout, HeartRateSample, TimeRange } from '../../domain/health';
+/** A simulated health store, with controls for tests, flows and the dev control. */
+import {
+  sumWithinRange,
+  type HealthCopy,
+  type HealthWorkout,
+  type HeartRateSample,
+  type TimeRange,
+} from '../../domain/health';
+import type { Clock } from '../../services/device/clock';
 import type { HealthPermission, HealthService } from '../../services/device/health';
+import { createPersistentState } from './persistentState';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -15,130 +23,143 @@ const SAMPLE_WORKOUTS = [
 
 type Operation = 'read' | 'write';
 
-export interface HealthStandIn extends HealthService {
-  setPermission(permission: HealthPermission): void;
-  /** The user's answer to the next permission prompt. */
-  setRequestResult(result: 'granted' | 'denied'): void;
-  /** Makes every call of one kind reject, until it is set to null. */
-  setFailure(operation: Operation | null): void;
-  addHeartRate(samples: HeartRateSample[]): void;
-  /** Generates a heart rate sample every 5 s from `startMs` on. Null stops it. */
-  wearWatch(startMs: number | null): void;
-  /** Adds workouts that other apps recorded. */
-  addWorkouts(workouts: HealthWorkout[]): void;
-  addSampleWorkouts(nowMs: number): void;
-  /** The copies that the app has written. */
-  getSavedWorkouts(): HealthCopy[];
-  getSettingsOpenCount(): number;
+interface HealthState {
+  permission: HealthPermission;
+  promptAnswer: HealthPermission;
+  failingOperation: Operation | null;
+  watchStartMs: number | null;
+  heartRate: HeartRateSample[];
+  otherWorkouts: HealthWorkout[];
+  copies: (HealthCopy & { version: number })[];
+  heartRateReadCount: number;
+  settingsOpenCount: number;
 }
+
+const INITIAL_STATE: HealthState = {
+  permission: 'undetermined',
+  promptAnswer: 'granted',
+  failingOperation: null,
+  watchStartMs: null,
+  heartRate: [],
+  otherWorkouts: [],
+  copies: [],
+  heartRateReadCount: 0,
+  settingsOpenCount: 0,
+};
 
 function generateHeartRate({ startMs, endMs }: TimeRange): HeartRateSample[] {
   const samples: HeartRateSample[] = [];
-  for (let timestampMs = startMs; timestampMs <= endMs; timestampMs += WATCH_SAMPLE_INTERVAL_MS) {
+  for (let timestampMs = endMs; timestampMs >= startMs; timestampMs -= WATCH_SAMPLE_INTERVAL_MS) {
     samples.push({ timestampMs, bpm: Math.round(151 + 14 * Math.sin(timestampMs / MINUTE_MS)) });
   }
   return samples;
 }
 
-function calculateOverlapFraction(workout: HealthWorkout, range: TimeRange): number {
-  const overlapMs = Math.min(workout.endMs, range.endMs) - Math.max(workout.startMs, range.startMs);
-  return Math.max(0, overlapMs) / (workout.endMs - workout.startMs);
+interface HealthStandInOptions {
+  storage: Parameters<typeof createPersistentState>[0];
+  clock: Clock;
 }
 
-export function createHealthStandIn(): HealthStandIn {
-  let permission: HealthPermission = 'undetermined';
-  let requestResult: HealthPermission = 'granted';
-  let failingOperation: Operation | null = null;
-  let watchStartMs: number | null = null;
-  let settingsOpenCount = 0;
-  const heartRate: HeartRateSample[] = [];
-  const otherWorkouts = new Map<string, HealthWorkout>();
-  const savedCopies = new Map<string, { copy: HealthCopy; version: number }>();
+export function createHealthStandIn({ storage, clock }: HealthStandInOptions) {
+  const state = createPersistentState(storage, 'health', INITIAL_STATE);
 
   function requireAccess(operation: Operation): void {
+    const { permission, failingOperation } = state.get();
     if (permission !== 'granted') {
       throw new Error(`health ${operation} requires permission granted, got ${permission}`);
     }
     if (failingOperation === operation) throw new Error(`simulated health ${operation} failure`);
   }
 
+  function getCopiesExcept(workoutId: string): HealthState['copies'] {
+    return state.get().copies.filter(({ id }) => id !== workoutId);
+  }
+
   function addWorkouts(workouts: HealthWorkout[]): void {
-    workouts.forEach((workout) => otherWorkouts.set(workout.id, workout));
+    state.update({ otherWorkouts: [...state.get().otherWorkouts, ...workouts] });
   }
 
-  function findWorkouts(range: TimeRange): HealthWorkout[] {
-    requireAccess('read');
-    return [...otherWorkouts.values()].filter(
-      (workout) => calculateOverlapFraction(workout, range) > 0,
-    );
-  }
-
-  return {
+  const service: HealthService = {
     storeName: 'Apple Health',
-    getPermission: async () => permission,
+    getPermission: async () => state.get().permission,
     async requestPermission() {
-      if (permission === 'undetermined') permission = requestResult;
-      return permission;
+      const { permission, promptAnswer } = state.get();
+      if (permission === 'undetermined') state.update({ permission: promptAnswer });
+      return state.get().permission;
     },
     async openSettings() {
-      settingsOpenCount += 1;
+      state.update({ settingsOpenCount: state.get().settingsOpenCount + 1 });
     },
     async saveWorkout(copy, version) {
       requireAccess('write');
-      const storedVersion = savedCopies.get(copy.id)?.version ?? 0;
-      if (version > storedVersion) savedCopies.set(copy.id, { copy, version });
+      const storedVersion = state.get().copies.find(({ id }) => id === copy.id)?.version ?? 0;
+      if (version <= storedVersion) return;
+      state.update({ copies: [...getCopiesExcept(copy.id), { ...copy, version }] });
     },
     async deleteWorkout(workoutId) {
       requireAccess('write');
-      savedCopies.delete(workoutId);
+      state.update({ copies: getCopiesExcept(workoutId) });
     },
     async readHeartRate({ startMs, endMs }) {
+      const { heartRate, watchStartMs, heartRateReadCount } = state.get();
+      state.update({ heartRateReadCount: heartRateReadCount + 1 });
       requireAccess('read');
-      const watchSamples =
-        watchStartMs === null
-          ? []
-          : generateHeartRate({ startMs: Math.max(startMs, watchStartMs), endMs });
+      const watchSamples = generateHeartRate({
+        startMs: Math.max(startMs, watchStartMs ?? Infinity),
+        endMs: Math.min(endMs, clock.getNowMs()),
+      });
       return [...heartRate, ...watchSamples]
         .filter(({ timestampMs }) => timestampMs >= startMs && timestampMs <= endMs)
         .sort((a, b) => a.timestampMs - b.timestampMs);
     },
     async readCalories(range) {
-      const calories = findWorkouts(range).reduce(
-        (sum, workout) => sum + (workout.calories ?? 0) * calculateOverlapFraction(workout, range),
-        0,
-      );
-      return Math.round(calories) || null;
-    },
-    readWorkouts: async (range) => findWorkouts(range),
-
-    setPermission(value) {
-      permission = value;
-    },
-    setRequestResult(value) {
-      requestResult = value;
-    },
-    setFailure(operation) {
-      failingOperation = operation;
-    },
-    addHeartRate(samples) {
-      heartRate.push(...samples);
-    },
-    wearWatch(startMs) {
-      watchStartMs = startMs;
-    },
-    addWorkouts,
-    addSampleWorkouts(nowMs) {
-      addWorkouts(
-        SAMPLE_WORKOUTS.map(({ ageHours, durationMin, ...totals }, index) => ({
-          ...totals,
-          id: `sample-${index}`,
-          startMs: nowMs - ageHours * HOUR_MS,
-          endMs: nowMs - ageHours * HOUR_MS + durationMin * MINUTE_MS,
-          durationSec: durationMin * 60,
-        })),
+      requireAccess('read');
+      const { otherWorkouts } = state.get();
+      return sumWithinRange(
+        otherWorkouts.map((workout) => ({ ...workout, value: workout.calories ?? 0 })),
+        range,
       );
     },
-    getSavedWorkouts: () => [...savedCopies.values()].map(({ copy }) => copy),
-    getSettingsOpenCount: () => settingsOpenCount,
+    async readWorkouts({ startMs, endMs }) {
+      requireAccess('read');
+      return state
+        .get()
+        .otherWorkouts.filter((workout) => workout.endMs > startMs && workout.startMs < endMs);
+    },
   };
+
+  const controls = {
+    setPermission: (permission: HealthPermission) => state.update({ permission }),
+    /** The user's answer to the permission prompt. */
+    setPromptAnswer: (promptAnswer: HealthPermission) => state.update({ promptAnswer }),
+    /** Makes every call of one kind reject, until it is set to null. */
+    setFailure: (failingOperation: Operation | null) => state.update({ failingOperation }),
+    addHeartRate: (samples: HeartRateSample[]) =>
+      state.update({ heartRate: [...state.get().heartRate, ...samples] }),
+    /** While worn, a watch supplies a heart rate sample every 5 s. */
+    setWatchWorn: (isWorn: boolean) =>
+      state.update({ watchStartMs: isWorn ? clock.getNowMs() : null }),
+    /** Adds workouts that other apps recorded. */
+    addWorkouts,
+    /** Adds a week of workouts from a watch. */
+    addSampleWorkouts() {
+      addWorkouts(
+        SAMPLE_WORKOUTS.map(({ ageHours, durationMin, ...totals }) => {
+          const startMs = clock.getNowMs() - ageHours * HOUR_MS;
+          const durationSec = durationMin * 60;
+          const endMs = startMs + durationSec * 1000;
+          return { ...totals, id: `sample-${startMs}`, startMs, endMs, durationSec };
+        }),
+      );
+    },
+    /** The copies that the app has written. */
+    getCopies: () => state.get().copies,
+    getStatus() {
+      const { permission, watchStartMs, heartRateReadCount, settingsOpenCount } = state.get();
+      const isWatchWorn = watchStartMs !== null;
+      return { permission, isWatchWorn, heartRateReadCount, settingsOpenCount };
+    },
+  };
+
+  return { service, controls };
 }

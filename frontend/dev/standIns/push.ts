@@ -6,29 +6,29 @@ const SCRIPTED_MESSAGES: PushMessage[] = [
   { title: 'Your week in review', body: 'See how far you ran in Progress.' },
 ];
 
-export interface PushStandIn extends PushService {
-  /** While refused, `register` resolves to null and no message is delivered. */
-  setRefused(isRefused: boolean): void;
-  /** Delivers `message`, or else the next scripted one. */
-  emitMessage(message?: PushMessage): void;
-}
-
-export function createPushStandIn(): PushStandIn {
+export function createPushStandIn() {
   const listeners = new Set<(message: PushMessage) => void>();
   let isRefused = false;
   let scriptIndex = 0;
 
-  return {
+  const service: PushService = {
     register: async () => (isRefused ? null : 'stand-in-push-token'),
     onMessage(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    setRefused(value) {
+  };
+
+  const controls = {
+    /** While refused, `register` resolves to null and no message is delivered. */
+    setRefused(value: boolean) {
       isRefused = value;
     },
-    emitMessage(message = SCRIPTED_MESSAGES[scriptIndex++ % SCRIPTED_MESSAGES.length]) {
+    /** Delivers `message`, or else the next scripted one. */
+    emit(message = SCRIPTED_MESSAGES[scriptIndex++ % SCRIPTED_MESSAGES.length]) {
       if (message && !isRefused) listeners.forEach((listener) => listener(message));
     },
   };
+
+  return { service, controls };
 }

@@ -1,0 +1,1 @@
+export { healthKit as phoneHealth } from './healthKit';
