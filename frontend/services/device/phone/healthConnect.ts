@@ -35,8 +35,8 @@ const READ_TYPES = [...WRITE_TYPES, 'TotalCaloriesBurned', 'HeartRate'] as const
 /** Health Connect does not tell a refusal from a prompt that was never shown. */
 const PROMPTED_KEY = 'healthConnect.wasPrompted';
 
-/** A read can select records by their start, and one record can span a whole workout. */
-const RECORD_LOOKBACK_MS = 4 * 60 * 60 * 1000;
+/** A read can select records by their start, so one that began earlier needs a wider filter. */
+const MAX_LOOKBACK_MS = 4 * 60 * 60 * 1000;
 
 const EXERCISE_TYPES: Record<WorkoutType, number> = {
   run: ExerciseType.RUNNING,
@@ -96,7 +96,8 @@ async function readAllPages<Type extends RecordType>(
 /** Reads other apps' records in and shortly before `range`. A refused type reads as empty. */
 async function readOtherApps<Type extends RecordType>(recordType: Type, range: TimeRange) {
   if (!(await isGranted('read', recordType))) return [];
-  const times = formatTimeRange({ ...range, startMs: range.startMs - RECORD_LOOKBACK_MS });
+  const lookbackMs = Math.min(range.endMs - range.startMs, MAX_LOOKBACK_MS);
+  const times = formatTimeRange({ ...range, startMs: range.startMs - lookbackMs });
   const records = await readAllPages(recordType, {
     timeRangeFilter: { operator: 'between', ...times },
   });
