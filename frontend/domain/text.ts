@@ -1,0 +1,31 @@
+import * as z from 'zod/mini';
+
+import { formatInteger } from './format';
+
+export const NOTES_MAX_LENGTH = 2000;
+
+// With the u flag, the surrogate range matches only halves that lack their pair.
+const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
+
+interface TextRule {
+  /** In code points, as the server counts. */
+  maxLength: number;
+  /** Makes the field required. */
+  emptyMessage?: string;
+}
+
+/** Trims `text` and removes NUL and lone surrogates, which the server refuses. */
+export function sanitizeText(text: string): string {
+  return text.replace(UNSTORABLE_CHARACTERS, '').trim();
+}
+
+export function createTextSchema({ maxLength, emptyMessage }: TextRule) {
+  return z.string().check(
+    z.overwrite(sanitizeText),
+    z.refine((text) => emptyMessage === undefined || text !== '', emptyMessage),
+    z.refine(
+      (text) => [...text].length <= maxLength,
+      `Use ${formatInteger(maxLength)} characters or fewer.`,
+    ),
+  );
+}
