@@ -18,8 +18,9 @@ export const fonts = {
   number: 'BarlowSemiCondensed_700Bold',
 } satisfies Record<string, keyof typeof fontAssets>;
 
-function createNumberStyle(fontSize: number, lineHeight: number): TextStyle {
-  return { fontFamily: fonts.number, fontSize, lineHeight, fontVariant: ['tabular-nums'] };
+function createNumberStyle(fontSize: number, lineHeight: number) {
+  const fontVariant: TextStyle['fontVariant'] = ['tabular-nums'];
+  return { fontFamily: fonts.number, fontSize, lineHeight, fontVariant };
 }
 
 export const textStyles = {
