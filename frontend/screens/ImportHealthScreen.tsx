@@ -1,0 +1,3 @@
+export function ImportHealthScreen() {
+  return null;
+}

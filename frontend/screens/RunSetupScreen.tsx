@@ -1,0 +1,3 @@
+export function RunSetupScreen() {
+  return null;
+}

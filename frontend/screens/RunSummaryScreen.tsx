@@ -1,0 +1,3 @@
+export function RunSummaryScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WorkoutDetailScreen() {
+  return null;
+}
