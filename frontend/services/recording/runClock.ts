@@ -1,0 +1,36 @@
+/** Wall-clock time that never moves backwards, so that setting the clock back loses nothing. */
+
+import type { LocationFix } from '../../domain/models';
+import type { Clock } from '../device/clock';
+
+const MAX_FIX_LEAD_MS = 2000;
+
+export interface RunClock extends Clock {
+  /** Moves the fixes' timestamps onto this clock and rounds them to whole milliseconds. */
+  convertFixes(fixes: readonly LocationFix[]): LocationFix[];
+}
+
+export function createRunClock(wallClock: Clock, notBeforeMs = 0): RunClock {
+  let latestMs = notBeforeMs;
+  let offsetMs = 0;
+
+  function getNowMs() {
+    const wallMs = Math.round(wallClock.getNowMs());
+    offsetMs = Math.max(offsetMs, latestMs - wallMs);
+    latestMs = wallMs + offsetMs;
+    return latestMs;
+  }
+
+  function convertFixes(fixes: readonly LocationFix[]) {
+    const nowMs = getNowMs();
+    return fixes.map((fix) => {
+      // A fix that the offset would move into the future was stamped before the clock changed,
+      // or by the satellites' clock.
+      const shiftedMs = fix.timestampMs + offsetMs;
+      const timestampMs = shiftedMs <= nowMs + MAX_FIX_LEAD_MS ? shiftedMs : fix.timestampMs;
+      return { ...fix, timestampMs: Math.round(timestampMs) };
+    });
+  }
+
+  return { getNowMs, convertFixes };
+}
