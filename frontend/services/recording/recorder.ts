@@ -7,7 +7,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { getUtcOffsetMin } from '../../domain/calendar';
 import { createProfileSnapshot } from '../../domain/calories';
-import type { Workout, WorkoutChanges } from '../../domain/models';
+import type { LocationFix, Workout, WorkoutChanges } from '../../domain/models';
 import type { ActiveRun } from '../../domain/recording';
 import { createTaskQueue } from '../createTaskQueue';
 import { deleteActiveRun, putActiveRun } from '../database/activeRun';
@@ -49,6 +49,8 @@ export interface Recorder {
   getElapsedSec(): number;
   /** The time on the clock that the fixes in the state use. */
   getNowMs(): number;
+  /** Receives the location task's fixes. */
+  addFixes(fixes: LocationFix[]): Promise<void>;
   start(options?: RunOptions): Promise<void>;
   pause(): Promise<void>;
   /** Also continues a finished run, undoing any trim. */
@@ -174,7 +176,6 @@ export async function createRecorder({
   }
 
   warnOnFailure(runCommand(restoreRun));
-  device.location.setFixHandler((fixes) => runCommand(async () => session?.addFixes(fixes)));
   const unsubscribeForeground = device.isForeground.subscribe((isForeground) => {
     if (isForeground) return;
     warnOnFailure(runCommand(async (atMs) => session?.pauseUnlessBackgroundAllowed(atMs)));
@@ -188,6 +189,7 @@ export async function createRecorder({
     },
     getElapsedSec: () => session?.getElapsedSec() ?? 0,
     getNowMs,
+    addFixes: (fixes) => runCommand(async () => session?.addFixes(fixes)),
     start: (options = { routeId: null, goal: null }) =>
       runCommand((atMs) => startRun(atMs, options)),
     pause: () => runCommand(async (atMs) => requireSession().pause(atMs, 'manual')),
