@@ -5,13 +5,13 @@ import type { TrackPoint } from './models';
 import { createTimeline, type SeriesPoint, type TimelineSample } from './timeline';
 
 const BIN_LENGTH_M = 50;
-const SMOOTHING_RADIUS_BINS = 1;
+const SMOOTHING_RADIUS_BINS = 2;
 const MIN_PROFILE_BINS = 3;
 const MAX_SERIES_LENGTH = 150;
 /** A barometer's readings need the lower threshold, GPS altitudes up to the higher one. */
 const MIN_CLIMB_M = 3;
 const MAX_CLIMB_M = 12;
-const CLIMB_NOISE_RATIO = 10;
+const CLIMB_NOISE_RATIO = 12;
 /** After a longer gap between segments, the change in altitude was not climbed during the run. */
 const MAX_CONTINUOUS_GAP_M = 100;
 
