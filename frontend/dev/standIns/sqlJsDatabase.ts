@@ -63,7 +63,8 @@ export function createSqlJsDatabase(snapshot: DatabaseSnapshot = new Map()): Sql
   return {
     async openDatabase(fileName) {
       const sqlJs = await initSqlJs();
-      const file = openFiles.get(fileName) ?? new sqlJs.Database(closedFiles.get(fileName)?.slice());
+      const file =
+        openFiles.get(fileName) ?? new sqlJs.Database(closedFiles.get(fileName)?.slice());
       openFiles.set(fileName, file);
       closedFiles.delete(fileName);
       return createConnection(fileName, file);

@@ -50,10 +50,19 @@ function createDatabase(connection: SqlConnection): Database {
     getFirst: async <Row>(text: string, params: SqlValue[] = []) =>
       (await connection.getAllAsync<Row>(text, params))[0] ?? null,
   };
+  let isClosed = false;
+
+  function enqueueWhileOpen<Result>(task: () => Promise<Result>): Promise<Result> {
+    return isClosed ? Promise.reject(new Error('database is closed')) : enqueue(task);
+  }
+
   return {
-    read: (task) => enqueue(() => task(sql)),
-    write: (task) => enqueue(() => runInTransaction(connection, () => task(sql))),
-    close: () => enqueue(() => connection.closeAsync()),
+    read: (task) => enqueueWhileOpen(() => task(sql)),
+    write: (task) => enqueueWhileOpen(() => runInTransaction(connection, () => task(sql))),
+    close() {
+      isClosed = true;
+      return enqueue(() => connection.closeAsync());
+    },
   };
 }
 
