@@ -34,7 +34,7 @@ export function InviteCodeField() {
   const getHint = () => {
     if (acceptance.isPending) return 'Checking your code…';
     if (acceptance.data === 'postponed') return INVITE_OUTCOME_MESSAGES.postponed;
-    return 'Invited by a friend? Enter their code or paste their link.';
+    return 'Were you invited? Enter the code or paste the link.';
   };
 
   if (hasAcceptedInvite) {
@@ -42,7 +42,7 @@ export function InviteCodeField() {
   }
   return (
     <TextField
-      label="Invite code"
+      label="A friend’s invite code"
       placeholder="Optional"
       value={text}
       onChangeText={handleChangeText}

@@ -59,7 +59,10 @@ function removeDuplicates(healthWorkouts: HealthWorkout[]): HealthWorkout[] {
   return kept;
 }
 
-function estimateCalories({ type, distanceM, durationSec }: HealthWorkout, snapshot: ProfileSnapshot) {
+function estimateCalories(
+  { type, distanceM, durationSec }: HealthWorkout,
+  snapshot: ProfileSnapshot,
+) {
   return type === 'run'
     ? calculateRunCalories(distanceM ?? 0, durationSec, snapshot)
     : calculateMachineCalories(type, durationSec, snapshot);

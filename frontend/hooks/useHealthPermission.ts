@@ -45,8 +45,9 @@ export function useHealthPermission() {
     statusText: permission ? STATUS_TEXTS[permission] : '',
     isRequesting: request.isPending,
     /** Resolves when the prompt has closed. A failure is shown as a toast. */
-    requestPermission: () =>
-      new Promise<void>((resolve) => request.mutate(undefined, { onSettled: () => resolve() })),
+    async requestPermission() {
+      await Promise.allSettled([request.mutateAsync()]);
+    },
     openSettings: () => settings.mutate(),
   };
 }

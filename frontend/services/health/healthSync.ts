@@ -1,6 +1,10 @@
 /** Keeps the health store's copies, and our heart rate figures, up to date. */
 import { createTaskQueue } from '../createTaskQueue';
-import { insertHealthCopy, listOpenHeartRateIds, listUnsyncedCopyIds } from '../database/healthCopies';
+import {
+  insertHealthCopy,
+  listOpenHeartRateIds,
+  listUnsyncedCopyIds,
+} from '../database/healthCopies';
 import { updateHeartRate, writeCopy, type HealthContext } from './healthSyncSteps';
 
 export interface HealthSync {

@@ -49,7 +49,10 @@ async function readTrack(database: Database, workout: Workout): Promise<TrackPoi
 }
 
 /** Recomputes the average and maximum. The first read after the delivery window is the last. */
-export async function updateHeartRate({ device, database, store }: HealthContext, workoutId: string) {
+export async function updateHeartRate(
+  { device, database, store }: HealthContext,
+  workoutId: string,
+) {
   const workout = await database.read((sql) => getWorkout(sql, workoutId));
   if (!workout) return;
   const range = buildHealthCopy(workout);

@@ -7,6 +7,7 @@ import { openUserDatabase, type Database } from '../database/database';
 import type { RecordKind } from '../database/outbox';
 import { createStore, type Store } from '../database/store';
 import type { DeviceServices } from '../device';
+import { createHealthSync, type HealthSync } from '../health/healthSync';
 import { queryKeys } from '../queryKeys';
 import { createRecorder, type Recorder } from '../recording/recorder';
 import { createSync, type Sync } from '../sync/sync';
@@ -19,6 +20,7 @@ export interface Account extends Identity {
   store: Store;
   sync: Sync;
   recorder: Recorder;
+  healthSync: HealthSync;
   close(): Promise<void>;
 }
 
@@ -45,6 +47,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     throw error;
   });
   const sync = createSync({ device, api, database, store, queryClient });
+  const healthSync = createHealthSync({ device, database, store });
 
   const unsubscribeFromStore = store.subscribe(({ kind }) => {
     for (const queryKey of STALE_QUERY_KEYS[kind]) void queryClient.invalidateQueries({ queryKey });
@@ -54,8 +57,9 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     unsubscribeFromStore();
     sync.stop();
     await recorder.close();
+    await healthSync.stop();
     await database.close();
   }
 
-  return { ...identity, api, database, store, sync, recorder, close };
+  return { ...identity, api, database, store, sync, recorder, healthSync, close };
 }
