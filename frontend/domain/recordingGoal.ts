@@ -2,10 +2,15 @@
 
 import { calculateBeersEarned } from './beers';
 import { estimateRunDistanceM } from './calories';
-import type { ProfileSnapshot } from './models';
+import { formatBeers, formatDistance } from './format';
+import type { DistanceUnit, ProfileSnapshot } from './models';
 import type { TrackTotals } from './trackTotals';
 
 export type RunGoal = { kind: 'beers'; beers: number } | { kind: 'distance'; distanceM: number };
+
+export function formatGoal(goal: RunGoal, unit: DistanceUnit): string {
+  return goal.kind === 'beers' ? formatBeers(goal.beers) : formatDistance(goal.distanceM, unit);
+}
 
 /** From 0 to 1. */
 export function calculateGoalProgress(

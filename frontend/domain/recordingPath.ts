@@ -3,8 +3,12 @@
 import type { TrackPoint } from './models';
 import { MAX_MAP_VERTICES, simplifySegments } from './polyline';
 
+/** The path and a route overlay share the map's vertex limit. */
+const MAX_LIVE_PATH_VERTICES = MAX_MAP_VERTICES / 2;
+export const MAX_OVERLAY_VERTICES = MAX_MAP_VERTICES - MAX_LIVE_PATH_VERTICES;
+
 /** Leaves room for many appended points, so that simplifying is rare. */
-const SIMPLIFIED_VERTEX_COUNT = MAX_MAP_VERTICES / 4;
+const SIMPLIFIED_VERTEX_COUNT = MAX_LIVE_PATH_VERTICES / 2;
 
 /** Returns a new path, or `path` itself when `points` is empty. */
 export function appendToPath(path: TrackPoint[][], points: readonly TrackPoint[]): TrackPoint[][] {
@@ -22,7 +26,7 @@ export function appendToPath(path: TrackPoint[][], points: readonly TrackPoint[]
   }
 
   const vertexCount = segments.reduce((count, segment) => count + segment.length, 0);
-  return vertexCount > MAX_MAP_VERTICES
+  return vertexCount > MAX_LIVE_PATH_VERTICES
     ? simplifySegments(segments, SIMPLIFIED_VERTEX_COUNT)
     : segments;
 }

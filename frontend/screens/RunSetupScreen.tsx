@@ -1,3 +1,149 @@
-export function RunSetupScreen() {
-  return null;
+/** Waits for GPS, and takes an optional route and goal, before a run starts. */
+
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../components/Button';
+import { ForegroundOnlyNotice } from '../components/ForegroundOnlyNotice';
+import { GpsPill } from '../components/GpsPill';
+import { IconButton } from '../components/IconButton';
+import { MapPanelLayout } from '../components/MapPanelLayout';
+import { Notice } from '../components/Notice';
+import { Skeleton } from '../components/Skeleton';
+import { Text } from '../components/Text';
+import { useProfile } from '../contexts/ProfileContext';
+import { useServices } from '../contexts/ServicesContext';
+import { formatElevation } from '../domain/format';
+import type { RunGoal } from '../domain/recordingGoal';
+import { getGpsSignal, isSignalUsable } from '../domain/recordingSignal';
+import { useIsForegroundOnly } from '../hooks/useIsForegroundOnly';
+import { useLocationPermission } from '../hooks/useLocationPermission';
+import { useRouteOverlay } from '../hooks/useRouteOverlay';
+import { useRunClockValue } from '../hooks/useRunClockValue';
+import { useRunCommand } from '../hooks/useRunCommand';
+import { useWatchedFix } from '../hooks/useWatchedFix';
+import type { RootScreenProps } from '../navigation/types';
+import { spacing } from '../theme';
+import { LocationPrompt } from './runSetup/LocationPrompt';
+import { RunOptionsCard } from './runSetup/RunOptionsCard';
+
+export function RunSetupScreen(props: RootScreenProps<'RunSetup'>) {
+  const { permission } = useLocationPermission();
+  if (permission === undefined || permission === 'whileUsing' || permission === 'always') {
+    return <RunSetup {...props} hasPermission={permission !== undefined} />;
+  }
+  return (
+    <LocationPrompt
+      permission={permission}
+      onClose={props.navigation.goBack}
+      onAddWorkout={() => props.navigation.replace('AddWorkout')}
+    />
+  );
 }
+
+type RunSetupProps = RootScreenProps<'RunSetup'> & { hasPermission: boolean };
+
+function RunSetup({ navigation, route, hasPermission }: RunSetupProps) {
+  const { MapView } = useServices().device.map;
+  const { units } = useProfile();
+  const isForegroundOnly = useIsForegroundOnly();
+  const [routeId, setRouteId] = useState(route.params?.routeId ?? null);
+  const [goal, setGoal] = useState<RunGoal | null>(null);
+  const routePath = useRouteOverlay(routeId);
+  const fix = useWatchedFix(hasPermission);
+  const signal = useRunClockValue((recorder) => getGpsSignal(fix, recorder.getNowMs()));
+  const { runCommand, isPending, errorMessage } = useRunCommand();
+
+  const accuracyM = signal === 'searching' ? 0 : (fix?.accuracyM ?? 0);
+  const isReady = isSignalUsable(signal);
+
+  function handleStart() {
+    runCommand((recorder) => recorder.start({ routeId, goal }), {
+      onSuccess: () => navigation.replace('LiveRun'),
+    });
+  }
+
+  return (
+    <MapPanelLayout
+      panelHeightRatio={0.76}
+      renderMap={(padding) => (
+        <MapView
+          camera={routePath ? 'fit' : 'follow'}
+          padding={padding}
+          route={routePath}
+          userPosition={accuracyM > 0 ? fix : null}
+        />
+      )}
+      topLeft={<IconButton icon="close" label="Close" onPress={navigation.goBack} />}
+      footer={
+        <>
+          {errorMessage && (
+            <Notice icon="alert-circle-outline" tone="error">
+              {errorMessage}
+            </Notice>
+          )}
+          <View style={styles.actions}>
+            <Button
+              label="Start"
+              icon="play"
+              size="large"
+              disabled={!isReady}
+              isLoading={isReady && isPending}
+              onPress={handleStart}
+              style={styles.action}
+            />
+            {hasPermission && !isReady && (
+              <Button
+                label="Start anyway"
+                variant="text"
+                size="large"
+                isLoading={isPending}
+                onPress={handleStart}
+                style={styles.action}
+              />
+            )}
+          </View>
+        </>
+      }
+    >
+      <View style={styles.header}>
+        <Text variant="title">{isReady ? 'Ready to run' : 'Almost ready'}</Text>
+        <GpsPill
+          signal={signal}
+          label={accuracyM > 0 ? `GPS ±${formatElevation(accuracyM, units)}` : undefined}
+        />
+      </View>
+      {!isReady && (
+        <Text variant="caption" color="textMuted">
+          Waiting for a good GPS signal, which is quickest under open sky. If you start now,
+          distance counts from when it arrives.
+        </Text>
+      )}
+      <RunOptionsCard
+        routeId={routeId}
+        goal={goal}
+        onRouteChange={setRouteId}
+        onGoalChange={setGoal}
+      />
+      {!hasPermission && <Skeleton height={60} />}
+      {hasPermission && isForegroundOnly && <ForegroundOnlyNotice />}
+      {hasPermission && !isForegroundOnly && (
+        <Notice icon="battery-half-outline">
+          GPS keeps running with the screen locked, which can drain your battery heavily.
+        </Notice>
+      )}
+    </MapPanelLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  action: { flex: 1 },
+});

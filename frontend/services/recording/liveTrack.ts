@@ -3,6 +3,7 @@
 import type { Coordinate, LocationFix, ProfileSnapshot, TrackPoint } from '../../domain/models';
 import {
   getActiveIntervals,
+  getLastTransitionMs,
   getPauseReason,
   pauseRun,
   resumeRun,
@@ -25,6 +26,7 @@ export interface LiveRun {
   routeId: string | null;
   goal: RunGoal | null;
   pauseReason: PauseReason | null;
+  lastTransitionMs: number;
   totals: TrackTotals;
   isMoving: boolean;
   /** Keeps its identity until a point is added. */
@@ -86,6 +88,7 @@ export function createLiveTrack(initialRun: ActiveRun, fold = createTrackFold(in
       routeId: run.routeId,
       goal: run.goal,
       pauseReason: getPauseReason(run),
+      lastTransitionMs: getLastTransitionMs(run),
       totals: fold.getTotals(),
       isMoving: pointAgeMs <= MAX_POINT_AGE_MS,
       path,

@@ -34,7 +34,7 @@ export interface RecorderState {
   finishedRun: FinishedRun | null;
   /** True until the totals of a run found at launch are rebuilt. */
   isRestoring: boolean;
-  /** True from a launch that found a run until the runner resumes or finishes it. */
+  /** True from a launch that found an unfinished run until the runner resumes or finishes it. */
   isRecovered: boolean;
   /** The completed fraction while a long run is being measured. */
   progress: number | null;
@@ -90,7 +90,7 @@ export async function createRecorder({
   const recovery = await recoverRun(device, database);
   let session = recovery && openSession(recovery.run, recovery.clock);
   let isRestoring = session !== null;
-  let isRecovered = getStatus(session) === 'paused';
+  let isRecovered = recovery?.run.phase.status === 'paused';
   let state = createState(null);
 
   function openSession(run: ActiveRun, clock: RunClock): RunSession {
@@ -162,7 +162,6 @@ export async function createRecorder({
     const savedWorkout = { ...workout, ...changes };
     await store.createWorkout(savedWorkout, points, deleteActiveRun);
     session = null;
-    isRecovered = false;
     return savedWorkout;
   }
 
@@ -214,7 +213,6 @@ export async function createRecorder({
         requireFinishedRun();
         await database.write(deleteActiveRun);
         session = null;
-        isRecovered = false;
       }),
     close: () =>
       enqueue(async () => {

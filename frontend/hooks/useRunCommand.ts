@@ -1,0 +1,18 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useAccount } from '../contexts/AccountContext';
+import { getRecorderErrorMessage } from '../services/recording/errors';
+import type { Recorder } from '../services/recording/recorder';
+
+/** Runs recorder commands. `errorMessage` describes the last failure until the next command. */
+export function useRunCommand() {
+  const { recorder } = useAccount();
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: (command: (recorder: Recorder) => Promise<void>) => command(recorder),
+  });
+  return {
+    runCommand: mutate,
+    isPending,
+    errorMessage: error ? getRecorderErrorMessage(error) : null,
+  };
+}

@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { ProgressBar } from '../../components/ProgressBar';
+import { useRecorderProgress } from '../../hooks/useFinishedRun';
+import { useRunCommand } from '../../hooks/useRunCommand';
+import { spacing } from '../../theme';
+import { HoldToFinishButton } from './HoldToFinishButton';
+
+export function RunControls({ isPaused }: { isPaused: boolean }) {
+  const { runCommand, errorMessage } = useRunCommand();
+  const progress = useRecorderProgress();
+
+  return (
+    <>
+      {errorMessage && (
+        <Notice icon="alert-circle-outline" tone="error">
+          {errorMessage}
+        </Notice>
+      )}
+      {progress !== null && <ProgressBar value={progress} label="Measuring your run" />}
+      <View style={styles.buttons}>
+        <Button
+          label={isPaused ? 'Resume' : 'Pause'}
+          icon={isPaused ? 'play' : 'pause'}
+          variant={isPaused ? 'primary' : 'secondary'}
+          size="large"
+          disabled={progress !== null}
+          onPress={() => runCommand((recorder) => (isPaused ? recorder.resume() : recorder.pause()))}
+          style={styles.pauseButton}
+        />
+        <HoldToFinishButton
+          isPrimary={!isPaused}
+          onFinish={() => runCommand((recorder) => recorder.finish())}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  pauseButton: { flex: 1 },
+});
