@@ -54,7 +54,10 @@ export function HoldToFinishButton({ isPrimary, onFinish }: HoldToFinishButtonPr
         aria-label="Hold to finish"
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleFinish}
-        style={[styles.button, { backgroundColor: isPrimary ? colors.primary : colors.surfaceMuted }]}
+        style={[
+          styles.button,
+          { backgroundColor: isPrimary ? colors.primary : colors.surfaceMuted },
+        ]}
       >
         <Animated.View
           style={[

@@ -27,7 +27,9 @@ export function RunControls({ isPaused }: { isPaused: boolean }) {
           variant={isPaused ? 'primary' : 'secondary'}
           size="large"
           disabled={progress !== null}
-          onPress={() => runCommand((recorder) => (isPaused ? recorder.resume() : recorder.pause()))}
+          onPress={() =>
+            runCommand((recorder) => (isPaused ? recorder.resume() : recorder.pause()))
+          }
           style={styles.pauseButton}
         />
         <HoldToFinishButton

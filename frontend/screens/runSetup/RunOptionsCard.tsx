@@ -30,7 +30,12 @@ interface RunOptionsCardProps {
   onGoalChange: (goal: RunGoal | null) => void;
 }
 
-export function RunOptionsCard({ routeId, goal, onRouteChange, onGoalChange }: RunOptionsCardProps) {
+export function RunOptionsCard({
+  routeId,
+  goal,
+  onRouteChange,
+  onGoalChange,
+}: RunOptionsCardProps) {
   const { units } = useProfile();
   const { describeGoal } = useRunEstimates();
   const { data: route } = useSavedRoute(routeId);

@@ -40,7 +40,10 @@ export interface LiveRun {
 export type LiveTrack = ReturnType<typeof createLiveTrack>;
 
 /** `fold` holds the fixes so far when the run is restored from storage. */
-export function createLiveTrack(initialRun: ActiveRun, fold = createTrackFold(initialRun.snapshot)) {
+export function createLiveTrack(
+  initialRun: ActiveRun,
+  fold = createTrackFold(initialRun.snapshot),
+) {
   let run = initialRun;
   let detectMotionChange = createStopDetector();
   let lastFix: LocationFix | null = null;

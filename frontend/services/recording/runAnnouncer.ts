@@ -47,7 +47,8 @@ export function createRunAnnouncer(speech: SpeechService, initialTotals: Totals)
     const countBeers = ({ calories }: Totals) =>
       calculateBeersEarned(calories, snapshot.beerKcalSnapshot);
     const isGoalReached =
-      goal !== null && hasRisen((value) => Math.floor(calculateGoalProgress(goal, value, snapshot)));
+      goal !== null &&
+      hasRisen((value) => Math.floor(calculateGoalProgress(goal, value, snapshot)));
 
     if (hasRisen(({ distanceM }) => countWholeUnits(distanceM, unit))) {
       const { distanceM } = totals;
