@@ -1,16 +1,17 @@
 /** Stand-ins for every device service, shared by the preview and the tests. */
 import type { DeviceServices } from '../../services/device';
+import { createSignal } from '../../services/device/signal';
 import { createClockStandIn } from './clock';
 import { DateTimePicker } from './DateTimePicker';
 import { createFilePickerStandIn } from './filePicker';
 import { createHealthStandIn } from './health';
 import { createLocationStandIn } from './location';
 import { createMapStandIn } from './map';
+import { createNetworkStandIn } from './network';
 import { createMemoryStorage, type StateStorage } from './persistentState';
 import { createPushStandIn } from './push';
 import { createSecureStorageStandIn } from './secureStorage';
 import { createSharingStandIn } from './sharing';
-import { createSignalStandIn } from './signal';
 import { createSpeechStandIn } from './speech';
 
 interface StandInOptions extends Pick<DeviceServices, 'database' | 'fetch'> {
@@ -29,9 +30,8 @@ export function createStandInServices({
   storage = createMemoryStorage(),
 }: StandInOptions) {
   const clock = createClockStandIn(storage);
-  const network = createSignalStandIn(storage, 'network');
-  // An app always launches in the foreground, so this signal is not persisted.
-  const foreground = createSignalStandIn(createMemoryStorage(), 'foreground');
+  const network = createNetworkStandIn(storage);
+  const foreground = createSignal(true);
   const health = createHealthStandIn({ storage, clock });
   const push = createPushStandIn();
   const standIns = {

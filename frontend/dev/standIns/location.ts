@@ -36,6 +36,7 @@ interface RunOptions {
 
 interface LocationStatus {
   permission: LocationPermission;
+  accuracyM: number | null;
   isTracking: boolean;
   watcherCount: number;
   settingsOpenCount: number;
@@ -173,8 +174,8 @@ export function createLocationStandIn(
     setPromptAnswer: (promptAnswer) => state.update({ promptAnswer }),
     setTrackingRefused: (isTrackingRefused) => state.update({ isTrackingRefused }),
     getStatus() {
-      const { permission, isTracking } = state.get();
-      return { permission, isTracking, watcherCount: watchers.size, settingsOpenCount };
+      const { permission, accuracyM, isTracking } = state.get();
+      return { permission, accuracyM, isTracking, watcherCount: watchers.size, settingsOpenCount };
     },
   };
 }

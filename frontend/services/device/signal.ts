@@ -4,3 +4,24 @@ export interface Signal {
   /** Calls `listener` on each change. Returns the function that unsubscribes. */
   subscribe(listener: (value: boolean) => void): () => void;
 }
+
+export interface WritableSignal extends Signal {
+  setValue(value: boolean): void;
+}
+
+export function createSignal(initialValue: boolean): WritableSignal {
+  const listeners = new Set<(value: boolean) => void>();
+  let currentValue = initialValue;
+  return {
+    getValue: () => currentValue,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    setValue(value) {
+      if (value === currentValue) return;
+      currentValue = value;
+      listeners.forEach((listener) => listener(value));
+    },
+  };
+}
