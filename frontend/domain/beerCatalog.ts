@@ -25,7 +25,7 @@ const REFERENCE_SERVING_ML = 355;
 /** Below this strength most calories come from sugar, so the ABV does not predict them. */
 const MIN_ESTIMATED_ABV = 2;
 
-const BEER_NAME_MAX_LENGTH = 100;
+const BEER_NAME_MAX_LENGTH = 200;
 
 const BEER_STYLES: ListedBeer[] = [
   { name: 'Lager', abv: 5 },
