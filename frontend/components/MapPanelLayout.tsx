@@ -1,9 +1,17 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { MapPadding } from '../services/device/map';
-import { radii, shadows, spacing, TAB_BUTTON_OVERHANG, TOUCH_TARGET, useTheme } from '../theme';
+import {
+  radii,
+  shadows,
+  spacing,
+  TAB_BUTTON_OVERHANG,
+  TOUCH_TARGET,
+  useTheme,
+  type ColorName,
+} from '../theme';
 
 const PANEL_PADDING = 20;
 
@@ -12,8 +20,11 @@ interface MapPanelLayoutProps {
   renderMap: (padding: MapPadding) => ReactNode;
   topLeft?: ReactNode;
   topRight?: ReactNode;
-  /** Stays visible while the panel's content scrolls. */
+  /** The header and footer stay visible while the panel's content scrolls. */
+  header?: ReactNode;
   footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
+  panelColor?: ColorName;
   isInTabs?: boolean;
   /** The largest share of the screen's height that the panel takes. */
   panelHeightRatio?: number;
@@ -25,7 +36,10 @@ export function MapPanelLayout({
   renderMap,
   topLeft,
   topRight,
+  header,
   footer,
+  scrollRef,
+  panelColor = 'surface',
   isInTabs = false,
   panelHeightRatio = 0.7,
   children,
@@ -53,15 +67,18 @@ export function MapPanelLayout({
       <View
         style={[
           styles.panel,
-          { backgroundColor: colors.surface, maxHeight: `${panelHeightRatio * 100}%` },
+          { backgroundColor: colors[panelColor], maxHeight: `${panelHeightRatio * 100}%` },
         ]}
       >
+        {header && <View style={styles.header}>{header}</View>}
         <ScrollView
+          ref={scrollRef}
           bounces={false}
           tabIndex={0}
-          style={styles.scroll}
+          style={[styles.scroll, !header && topCorners]}
           contentContainerStyle={[
             styles.content,
+            { paddingTop: header ? spacing.xxs : PANEL_PADDING },
             { paddingBottom: footer ? spacing.xs : bottomPadding },
           ]}
         >
@@ -89,7 +106,8 @@ const styles = StyleSheet.create({
   },
   controlGroup: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   panel: { ...topCorners, ...shadows.panel },
-  scroll: { ...topCorners, flexGrow: 0 },
-  content: { gap: spacing.md, paddingHorizontal: PANEL_PADDING, paddingTop: PANEL_PADDING },
+  header: { padding: PANEL_PADDING, paddingBottom: spacing.xs },
+  scroll: { flexGrow: 0 },
+  content: { gap: spacing.md, paddingHorizontal: PANEL_PADDING },
   footer: { gap: spacing.xs, paddingHorizontal: PANEL_PADDING, paddingTop: spacing.xs },
 });
