@@ -47,7 +47,8 @@ const EXERCISE_TYPES: Record<WorkoutType, number> = {
 };
 
 type WriteType = (typeof WRITE_TYPES)[number];
-type AmountRecord = RecordResult<'Distance' | 'ActiveCaloriesBurned' | 'TotalCaloriesBurned'>;
+type EnergyType = 'ActiveCaloriesBurned' | 'TotalCaloriesBurned';
+type AmountRecord = RecordResult<'Distance'> | RecordResult<EnergyType>;
 
 function getPackageName(): string {
   const packageName = Constants.expoConfig?.android?.package;
@@ -117,16 +118,16 @@ function sumRecords(records: AmountRecord[], range: TimeRange, dataOrigin: strin
 /** A session carries no totals: they are separate records from the same app. */
 async function readSession(session: RecordResult<'ExerciseSession'>, type: WorkoutType) {
   const range = parseTimeRange(session);
-  const readTotal = async (
-    recordType: 'Distance' | 'ActiveCaloriesBurned' | 'TotalCaloriesBurned',
-  ) => sumRecords(await readOtherApps(recordType, range), range, session.metadata?.dataOrigin);
+  const dataOrigin = session.metadata?.dataOrigin;
+  const readEnergy = async (recordType: EnergyType) =>
+    sumRecords(await readOtherApps(recordType, range), range, dataOrigin);
   return {
     ...range,
     id: session.metadata?.id ?? session.startTime,
     type,
     durationSec: Math.round((range.endMs - range.startMs) / 1000),
-    distanceM: await readTotal('Distance'),
-    calories: (await readTotal('ActiveCaloriesBurned')) ?? (await readTotal('TotalCaloriesBurned')),
+    distanceM: sumRecords(await readOtherApps('Distance', range), range, dataOrigin),
+    calories: (await readEnergy('ActiveCaloriesBurned')) ?? (await readEnergy('TotalCaloriesBurned')),
   };
 }
 
