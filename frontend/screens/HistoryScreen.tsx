@@ -1,3 +1,56 @@
-export function HistoryScreen() {
-  return null;
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '../components/IconButton';
+import { Screen } from '../components/Screen';
+import { SegmentedControl } from '../components/SegmentedControl';
+import { TabHeader } from '../components/TabHeader';
+import type { TabScreenProps } from '../navigation/types';
+import type { WorkoutFilter } from '../services/database/workouts';
+import { spacing } from '../theme';
+import { AddMenuSheet } from './history/AddMenuSheet';
+import { HistoryList } from './history/HistoryList';
+
+const FILTER_OPTIONS = [
+  { value: 'all', label: 'All' },
+  { value: 'runs', label: 'Runs' },
+  { value: 'machines', label: 'Machines' },
+] as const;
+
+export function HistoryScreen({ navigation }: TabScreenProps<'History'>) {
+  const [filter, setFilter] = useState<WorkoutFilter>('all');
+  const [isAddMenuVisible, setIsAddMenuVisible] = useState(false);
+
+  return (
+    <Screen
+      isInTabs
+      isScrollable={false}
+      header={
+        <TabHeader title="History">
+          <IconButton
+            icon="stats-chart"
+            label="Progress"
+            onPress={() => navigation.navigate('Progress')}
+          />
+          <IconButton icon="add" label="Add or import" onPress={() => setIsAddMenuVisible(true)} />
+        </TabHeader>
+      }
+    >
+      <View style={styles.filters}>
+        <SegmentedControl
+          label="Show"
+          options={FILTER_OPTIONS}
+          value={filter}
+          onChange={setFilter}
+        />
+      </View>
+      {/* The key starts each filter's list at its top. */}
+      <HistoryList key={filter} filter={filter} />
+      <AddMenuSheet isVisible={isAddMenuVisible} onClose={() => setIsAddMenuVisible(false)} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: spacing.md, paddingBottom: spacing.xxs },
+});
