@@ -3,7 +3,7 @@
 import type { BestEfforts, Workout } from './models';
 import { createTimeInterpolator, getTimelineDistanceM, type TimelineSample } from './timeline';
 
-const EFFORT_DISTANCES_M: Record<keyof BestEfforts, number> = {
+export const EFFORT_DISTANCES_M: Record<keyof BestEfforts, number> = {
   best1kSec: 1_000,
   bestMileSec: 1_609.344,
   best5kSec: 5_000,
@@ -13,6 +13,9 @@ const EFFORT_DISTANCES_M: Record<keyof BestEfforts, number> = {
 
 /** A run's distance is rounded to metres, so a run shown as 5,000 m must count as 5 km. */
 const DISTANCE_TOLERANCE_M = 0.5;
+
+/** A smaller gain does not show in a distance with two decimals. */
+const MIN_DISTANCE_GAIN_M = 10;
 
 /** The workout fields that can hold a personal best. `distanceM` is the longest run. */
 export const PERSONAL_BEST_FIELDS = [
@@ -54,10 +57,6 @@ export function calculateBestEfforts(timeline: readonly TimelineSample[]): BestE
   };
 }
 
-export function getEffortDistanceM(field: keyof BestEfforts): number {
-  return EFFORT_DISTANCES_M[field];
-}
-
 /** The bests that an unsaved run beats. A tie beats nothing, and neither does the first run. */
 export function findNewPersonalBests(
   run: Pick<Workout, PersonalBestField>,
@@ -74,7 +73,9 @@ export function findNewPersonalBests(
     }
     const isBetter =
       previousValue === null ||
-      (field === 'distanceM' ? value > previousValue : value < previousValue);
+      (field === 'distanceM'
+        ? value >= previousValue + MIN_DISTANCE_GAIN_M
+        : value < previousValue);
     return isBetter ? [{ field, value, previousValue }] : [];
   });
 }

@@ -2,6 +2,7 @@
 
 import { calculateDistanceM } from './geo';
 import type { TrackPoint } from './models';
+import { calculateMedian } from './statistics';
 import { createTimeline, type SeriesPoint, type TimelineSample } from './timeline';
 
 const BIN_LENGTH_M = 50;
@@ -103,9 +104,4 @@ function sumClimbsM(profile: readonly SeriesPoint[], thresholdM: number): number
     }
   }
   return gainM;
-}
-
-function calculateMedian(values: readonly number[]): number {
-  const sortedValues = [...values].sort((left, right) => left - right);
-  return sortedValues[Math.floor(sortedValues.length / 2)] ?? 0;
 }

@@ -15,7 +15,7 @@ export const BUCKETS_PER_PAGE: Record<ProgressPeriod, number> = { week: 12, mont
 
 const MONTHS_PER_YEAR = 12;
 
-export interface Calendar {
+interface Calendar {
   today: LocalDate;
   /** Counts from 0 for Sunday. */
   firstWeekday: number;
@@ -36,9 +36,12 @@ export interface BucketTotals {
   beersEarned: number;
   calories: number;
   distanceM: number;
+  /** The part of `distanceM` from outdoor and treadmill runs. */
   runDistanceM: number;
   durationSec: number;
 }
+
+export type SummedBucket = Bucket & BucketTotals;
 
 /** One chart's buckets, oldest first. Page 0 ends with the current period. */
 export function listBuckets(

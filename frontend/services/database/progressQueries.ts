@@ -6,7 +6,7 @@ import {
   type PersonalBestField,
 } from '../../domain/bestEfforts';
 import type { LocalDate } from '../../domain/calendar';
-import type { Bucket, BucketTotals } from '../../domain/progress';
+import type { Bucket, BucketTotals, SummedBucket } from '../../domain/progress';
 import type { Sql } from './database';
 
 const PERSONAL_BEST_COLUMNS: Record<PersonalBestField, string> = {
@@ -18,21 +18,31 @@ const PERSONAL_BEST_COLUMNS: Record<PersonalBestField, string> = {
   distanceM: 'distance_m',
 };
 
-/** One row per bucket, oldest first, with zeros for a bucket without workouts. */
-export function listBucketTotals(sql: Sql, buckets: readonly Bucket[]): Promise<BucketTotals[]> {
-  return sql.getAll<BucketTotals>(
-    `WITH buckets (first_date, last_date) AS (VALUES ${buckets.map(() => '(?, ?)').join(', ')})
-     SELECT count(local_date) AS workoutCount,
-            total(beers_earned) AS beersEarned,
-            total(calories) AS calories,
-            total(distance_m) AS distanceM,
-            total(distance_m) FILTER (WHERE type IN ('run', 'treadmill')) AS runDistanceM,
-            total(duration_sec) AS durationSec
-     FROM buckets LEFT JOIN workouts ON local_date BETWEEN first_date AND last_date
-     GROUP BY first_date
-     ORDER BY first_date`,
-    buckets.flatMap((bucket) => [bucket.firstDate, bucket.lastDate]),
-  );
+const SELECT_TOTALS = `
+  SELECT count(*) AS workoutCount,
+         total(beers_earned) AS beersEarned,
+         total(calories) AS calories,
+         total(distance_m) AS distanceM,
+         total(distance_m) FILTER (WHERE type IN ('run', 'treadmill')) AS runDistanceM,
+         total(duration_sec) AS durationSec
+  FROM workouts WHERE local_date BETWEEN ? AND ?`;
+
+/** A bucket without workouts has zeros. */
+export async function listBucketTotals(
+  sql: Sql,
+  buckets: readonly Bucket[],
+): Promise<SummedBucket[]> {
+  const summedBuckets: SummedBucket[] = [];
+  for (const bucket of buckets) {
+    const totals = await sql.getFirst<BucketTotals>(SELECT_TOTALS, [
+      bucket.firstDate,
+      bucket.lastDate,
+    ]);
+    if (totals) {
+      summedBuckets.push({ ...bucket, ...totals });
+    }
+  }
+  return summedBuckets;
 }
 
 /** Null when there are no workouts. */

@@ -1,0 +1,31 @@
+import { createElevationTicks } from '../../domain/chartScale';
+import { formatElevation, formatInteger } from '../../domain/format';
+import type { DistanceUnit } from '../../domain/models';
+import type { SeriesPoint } from '../../domain/timeline';
+import { convertMetresToFeet } from '../../domain/units';
+import { DistanceChart } from './DistanceChart';
+
+interface ElevationChartProps {
+  /** Metres. */
+  series: SeriesPoint[];
+  gainM: number;
+  units: DistanceUnit;
+}
+
+export function ElevationChart({ series, gainM, units }: ElevationChartProps) {
+  const unitsPerMetre = units === 'km' ? 1 : convertMetresToFeet(1);
+  const altitudesM = series.map((point) => point.value);
+
+  return (
+    <DistanceChart
+      title="Elevation"
+      summary={`${formatElevation(gainM, units)} climbed`}
+      series={series}
+      units={units}
+      ticks={createElevationTicks(altitudesM, unitsPerMetre)}
+      formatTick={(altitudeM) => formatInteger(altitudeM * unitsPerMetre)}
+      formatValue={(altitudeM) => formatElevation(altitudeM, units)}
+      color="success"
+    />
+  );
+}
