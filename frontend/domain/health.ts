@@ -62,3 +62,13 @@ export function sumWithinRange(
   }
   return Math.round(sum) || null;
 }
+
+/** True when more than half of `range` lies within `other`. */
+export function isMostlyWithin(range: TimeRange, other: TimeRange): boolean {
+  return calculateOverlapMs(range, other) > (range.endMs - range.startMs) / 2;
+}
+
+/** Types are ignored: nobody does two workouts at once, and apps name machines differently. */
+export function isSameEffort(a: TimeRange, b: TimeRange): boolean {
+  return isMostlyWithin(a, b) || isMostlyWithin(b, a);
+}

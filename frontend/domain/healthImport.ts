@@ -2,7 +2,7 @@
 import { calculateBeersEarned } from './beers';
 import { calculateMachineCalories, calculateRunCalories } from './calories';
 import { getUtcOffsetMin } from './calendar';
-import { calculateOverlapMs, getTimeRange, type HealthWorkout, type TimeRange } from './health';
+import { getTimeRange, isMostlyWithin, isSameEffort, type HealthWorkout } from './health';
 import type { ProfileSnapshot, Workout } from './models';
 
 const MIN_DURATION_SEC = 60;
@@ -19,20 +19,6 @@ export interface HealthImportItem {
   healthWorkout: HealthWorkout;
   /** The workout as it is after the import. A new one has the health workout's id until saved. */
   workout: Workout;
-}
-
-function getLengthMs({ startMs, endMs }: TimeRange): number {
-  return endMs - startMs;
-}
-
-/** True when more than half of `range` lies within `other`. */
-function isMostlyWithin(range: TimeRange, other: TimeRange): boolean {
-  return calculateOverlapMs(range, other) > getLengthMs(range) / 2;
-}
-
-/** Types are ignored: nobody does two workouts at once, and apps name machines differently. */
-function isSameEffort(a: TimeRange, b: TimeRange): boolean {
-  return isMostlyWithin(a, b) || isMostlyWithin(b, a);
 }
 
 /** False for an accidental start, a timer left running, or totals that the server would refuse. */

@@ -127,7 +127,8 @@ async function readSession(session: RecordResult<'ExerciseSession'>, type: Worko
     type,
     durationSec: Math.round((range.endMs - range.startMs) / 1000),
     distanceM: sumRecords(await readOtherApps('Distance', range), range, dataOrigin),
-    calories: (await readEnergy('ActiveCaloriesBurned')) ?? (await readEnergy('TotalCaloriesBurned')),
+    calories:
+      (await readEnergy('ActiveCaloriesBurned')) ?? (await readEnergy('TotalCaloriesBurned')),
   };
 }
 
