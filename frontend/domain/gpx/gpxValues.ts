@@ -6,7 +6,8 @@ import type { Coordinate } from '../models';
 const ZONE_PATTERN = /:\d\d(?:[.,]\d+)? ?(Z|([+-])(\d\d):?(\d\d)?)$/i;
 
 // Route planners fill <time> with placeholders such as 0001-01-01 or 1970-01-01.
-const MIN_TIMESTAMP_MS = Date.UTC(2000, 0, 1);
+export const MIN_TIMESTAMP_MS = Date.UTC(2000, 0, 1);
+export const MAX_UTC_OFFSET_MIN = 14 * 60;
 
 /** Accepts a decimal comma, which exporters that format by locale write. */
 function parseDecimal(text: string | undefined): number | null {
@@ -37,14 +38,10 @@ export function parseTimestampMs(text: string): number | null {
   return Number.isNaN(timestampMs) ? null : timestampMs;
 }
 
-export function isPlaceholderTimestamp(timestampMs: number): boolean {
-  return timestampMs < MIN_TIMESTAMP_MS;
-}
-
 /** Null for UTC, which says nothing about the local time. */
 export function parseUtcOffsetMin(timeText: string): number | null {
   const [, , sign, hours = '0', minutes = '0'] = ZONE_PATTERN.exec(timeText) ?? [];
   const offsetMin = Number(hours) * 60 + Number(minutes);
-  if (offsetMin === 0 || offsetMin > 14 * 60) return null;
+  if (offsetMin === 0 || offsetMin > MAX_UTC_OFFSET_MIN) return null;
   return sign === '-' ? -offsetMin : offsetMin;
 }

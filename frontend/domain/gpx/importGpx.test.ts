@@ -175,6 +175,19 @@ describe('faulty timestamps', () => {
     await expectTotals(buildGpx([points]), 1800, 600);
   });
 
+  test('an early timestamp next to a stray one loses no distance', async () => {
+    const points = FIXES.filter((_, index) => index < 300 || index > 310).map((fix, index) => {
+      if (index === 299) return { ...fix, timestampMs: START_MS };
+      return index >= 300 && index < 306 ? { ...fix, timestampMs: fix.timestampMs - 11_000 } : fix;
+    });
+    await expectTotals(buildGpx([points]), 1800, 600);
+  });
+
+  test('backdated copies of a position are ignored', async () => {
+    const points = FIXES.flatMap((fix) => [fix, { ...fix, timestampMs: fix.timestampMs - 20_000 }]);
+    await expectTotals(buildGpx([points]), 1800, 600);
+  });
+
   test('a clock that is set back an hour is refused', async () => {
     const text = buildGpx([shiftTimestamps(-3_600_000, (index) => index > 500)]);
     await expect(importGpx(text, OPTIONS)).rejects.toThrow('timestamps in this file run backwards');

@@ -8,6 +8,7 @@ import { MAX_SPEED_KMH } from '../trackFilter';
 import { checkGpxSize, GpxError } from './gpxError';
 import { parseGpx, type GpxDocument, type GpxPoint, type GpxTrack } from './parseGpx';
 import { measureSampling, splitAtPauses } from './pauses';
+import { matchesTrack } from './recordingExtension';
 import { detectSport } from './sport';
 import { removeUnorderedFixes } from './timestampOrder';
 
@@ -19,7 +20,7 @@ const MAX_PAUSE_MS = 12 * 60 * 60 * 1000;
 const MIN_ROUTE_DISTANCE_M = 50;
 const PARSE_PROGRESS_RATIO = 0.85;
 
-export interface GpxRun {
+interface GpxRun {
   kind: 'run';
   workout: Workout;
   points: TrackPoint[];
@@ -140,13 +141,12 @@ async function buildRun(
   { workoutId, snapshot, onProgress }: Required<ImportOptions>,
 ): Promise<GpxRun> {
   const { runTracks, maxSpeedKmh } = selectRunTracks(tracks, document.creator);
-  const gpxPoints = listPoints(runTracks);
   const segments = runTracks
     .flatMap((track) => track.segments.map(convertToFixes))
     .filter((segment) => segment.length > 0);
 
   // The segments and times of an unedited Hopmile export are exact, so nothing is inferred.
-  const recording = document.recording?.pointCount === gpxPoints.length ? document.recording : null;
+  const recording = document.recording && matchesTrack(document.recording, segments.flat()) ? document.recording : null;
   const intervals = recording ? segments : findActiveIntervals(segments, maxSpeedKmh);
   if (intervals.length === 0) throw createTooShortError();
 
@@ -162,7 +162,7 @@ async function buildRun(
     snapshot,
     utcOffsetMin: recording?.utcOffsetMin ?? document.utcOffsetMin ?? getUtcOffsetMin(startedAtMs),
   });
-  return { kind: 'run', workout: { ...workout, ...summariseHeartRate(gpxPoints) }, points };
+  return { kind: 'run', workout: { ...workout, ...summariseHeartRate(listPoints(runTracks)) }, points };
 }
 
 /** Throws a `GpxError` that names the cause when the file is neither a run nor a route. */

@@ -4,7 +4,7 @@ import { parser as createSaxParser, type Tag } from 'sax';
 import type { Coordinate } from '../models';
 import { GpxError } from './gpxError';
 import {
-  isPlaceholderTimestamp,
+  MIN_TIMESTAMP_MS,
   parseCoordinate,
   parseDecimalInRange,
   parseTimestampMs,
@@ -98,7 +98,7 @@ function createDocumentBuilder() {
     const timestampMs = parseTimestampMs(value);
     if (timestampMs === null) {
       document.invalidTimeText ??= value;
-    } else if (!isPlaceholderTimestamp(timestampMs)) {
+    } else if (timestampMs >= MIN_TIMESTAMP_MS) {
       target.timestampMs = timestampMs;
       if (!hasTimestamp) document.utcOffsetMin = parseUtcOffsetMin(value);
       hasTimestamp = true;

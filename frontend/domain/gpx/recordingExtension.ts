@@ -4,19 +4,23 @@
  */
 import * as z from 'zod/mini';
 
+import type { LocationFix } from '../models';
+import { MAX_UTC_OFFSET_MIN, MIN_TIMESTAMP_MS } from './gpxValues';
+
 export const RECORDING_NAMESPACE = 'urn:hopmile:gpx:1';
 
-const MAX_UTC_OFFSET_MIN = 14 * 60;
+/** The server's limit. */
+const MAX_DURATION_SEC = 10_000_000;
+const MAX_TIMESTAMP_MS = Date.UTC(2100, 0, 1);
 
 const createIntegerSchema = (min: number, max: number) =>
   z.pipe(z.coerce.number(), z.int().check(z.gte(min), z.lte(max)));
 
 const recordingSchema = z.object({
-  startedAtMs: createIntegerSchema(0, Number.MAX_SAFE_INTEGER),
-  endedAtMs: createIntegerSchema(0, Number.MAX_SAFE_INTEGER),
+  startedAtMs: createIntegerSchema(MIN_TIMESTAMP_MS, MAX_TIMESTAMP_MS),
+  endedAtMs: createIntegerSchema(MIN_TIMESTAMP_MS, MAX_TIMESTAMP_MS),
   utcOffsetMin: createIntegerSchema(-MAX_UTC_OFFSET_MIN, MAX_UTC_OFFSET_MIN),
-  durationSec: createIntegerSchema(0, Number.MAX_SAFE_INTEGER),
-  /** Differs from the file's point count once another program has edited the track. */
+  durationSec: createIntegerSchema(0, MAX_DURATION_SEC),
   pointCount: createIntegerSchema(0, Number.MAX_SAFE_INTEGER),
 });
 
@@ -24,4 +28,13 @@ export type RecordingExtension = z.infer<typeof recordingSchema>;
 
 export function parseRecordingExtension(attributes: unknown): RecordingExtension | null {
   return recordingSchema.safeParse(attributes).data ?? null;
+}
+
+/** False once another program has cropped the track or moved it in time. */
+export function matchesTrack(recording: RecordingExtension, fixes: readonly LocationFix[]): boolean {
+  const { startedAtMs, endedAtMs, pointCount } = recording;
+  return (
+    fixes.length === pointCount &&
+    fixes.every(({ timestampMs }) => timestampMs >= startedAtMs && timestampMs <= endedAtMs)
+  );
 }

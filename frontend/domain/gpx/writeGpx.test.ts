@@ -55,6 +55,12 @@ test('an export that was cropped elsewhere is timed by its remaining points', as
   expect(await importGpx(croppedText, OPTIONS)).toMatchObject({ workout: { durationSec: 300 } });
 });
 
+test('an export that was moved in time elsewhere starts at its new time', async () => {
+  const movedText = recordRun([createFixes(RUN)]).text.replace(/2026-01-15/g, '2026-01-16');
+  const startedAtMs = START_MS + 86_400_000;
+  expect(await importGpx(movedText, OPTIONS)).toMatchObject({ workout: { startedAtMs } });
+});
+
 test('an exported route keeps a name that contains markup', async () => {
   const name = '</name> & "Pub" 🍺';
   const polyline = encodePolyline([

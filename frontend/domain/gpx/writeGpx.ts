@@ -61,9 +61,7 @@ export function* writeRunGpx(
   workout: Workout,
   points: readonly TrackPoint[],
 ): Generator<TextChunk> {
-  const { startedAtMs, endedAtMs, utcOffsetMin, durationSec } = workout;
-  // The duration describes the whole track, so a partial track fails the point count on import.
-  const { pointCount } = workout;
+  const { startedAtMs, endedAtMs, utcOffsetMin, durationSec, pointCount } = workout;
   const recording = { startedAtMs, endedAtMs, utcOffsetMin, durationSec, pointCount };
   let text = formatHeader(formatWorkoutTitle(workout), startedAtMs, formatRecording(recording));
 

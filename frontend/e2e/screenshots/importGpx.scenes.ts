@@ -1,0 +1,44 @@
+import { START_TIME_MS } from '../../dev/standIns/clock';
+import { getLoopPosition } from '../../dev/standIns/loop';
+import { buildGpx, removeTimestamps } from '../../test/gpx';
+import { expect, test } from '../support/scenes';
+
+function createLoopPoints(ageDays: number, durationSec = 1800) {
+  return Array.from({ length: durationSec + 1 }, (_, second) => ({
+    ...getLoopPosition(second * 2.9),
+    timestampMs: START_TIME_MS - ageDays * 86_400_000 + second * 1000,
+  }));
+}
+
+test('import GPX', async ({ page, phone, account, captureScene }) => {
+  await phone.signIn(account);
+  await page.getByRole('tab', { name: 'Routes' }).click();
+  await page.getByRole('button', { name: 'Import a route' }).click();
+  await expect(page.getByText('Bring your runs with you')).toBeVisible();
+  await captureScene('import-gpx-empty', { includeSmall: true });
+
+  const points = createLoopPoints(2);
+  await phone.controls.filePicker.queueFiles([
+    { name: 'Commute.gpx', text: buildGpx([createLoopPoints(3)], { type: 'cycling' }) },
+    { name: 'Evening_Run.gpx', text: buildGpx([points]) },
+    { name: 'activity_15461078709 (copy from the old phone).gpx', text: buildGpx([points]) },
+    { name: 'Canal 5k.gpx', text: buildGpx([removeTimestamps(points)]) },
+  ]);
+  await page.getByRole('button', { name: 'Choose files' }).click();
+  await expect(page.getByRole('button', { name: 'Done' })).toBeVisible();
+  await captureScene('import-gpx-results', { includeSmall: true });
+
+  await page.getByRole('button', { name: 'Save as route' }).click();
+  await captureScene('import-gpx-save-route');
+  await page.getByRole('button', { name: 'Save route' }).click();
+  await expect(page.getByText('Saved to your routes')).toBeVisible();
+
+  // The importer continues by timer after each progress report, so a paused clock holds it.
+  await phone.controls.filePicker.queueFiles([
+    { name: 'Lunch_Run.gpx', text: buildGpx([createLoopPoints(5)]) },
+    { name: 'Ultra.gpx', text: buildGpx([createLoopPoints(9, 60_000)]) },
+  ]);
+  await page.getByRole('button', { name: 'Choose more files' }).click();
+  await expect(page.getByText('Importing 2 of 2…')).toBeVisible();
+  await captureScene('import-gpx-progress');
+});
