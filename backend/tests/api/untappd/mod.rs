@@ -1,0 +1,1 @@
+//! Venues and beer search, against a mock of Untappd on loopback.
