@@ -37,6 +37,21 @@ export function getLocalHour(
   return Number(getLocalDateTime(timestampMs, utcOffsetMin).slice(11, 13));
 }
 
+export function getYear(date: LocalDate): number {
+  return Number(date.slice(0, 4));
+}
+
+/** A Date whose fields, in the phone's zone, read as the wall-clock time at `utcOffsetMin`. */
+export function convertToWallClock(timestampMs: number, utcOffsetMin: number): Date {
+  return parseISO(getLocalDateTime(timestampMs, utcOffsetMin));
+}
+
+/** The inverse of `convertToWallClock`. */
+export function convertFromWallClock(wallClock: Date, utcOffsetMin: number): number {
+  const timestampMs = wallClock.getTime();
+  return timestampMs + (getUtcOffsetMin(timestampMs) - utcOffsetMin) * MS_PER_MINUTE;
+}
+
 export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
   return format(addDays(parseISO(date), dayCount), 'yyyy-MM-dd');
 }
@@ -60,7 +75,7 @@ export function formatClockTime(
 }
 
 function formatDayAndMonth(date: LocalDate, referenceDate: LocalDate): string {
-  const isSameYear = date.slice(0, 4) === referenceDate.slice(0, 4);
+  const isSameYear = getYear(date) === getYear(referenceDate);
   return formatLocalDate(date, isSameYear ? 'd MMM' : 'd MMM yyyy');
 }
 

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 
 import { formatInteger } from './format';
 
-export const NOTES_MAX_LENGTH = 2000;
+const NOTES_MAX_LENGTH = 2000;
 
 // With the u flag, the surrogate range matches only halves that lack their pair.
 const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
@@ -29,3 +29,9 @@ export function createTextSchema({ maxLength, emptyMessage }: TextRule) {
     ),
   );
 }
+
+/** Blank notes are stored as null. */
+export const notesSchema = z.pipe(
+  createTextSchema({ maxLength: NOTES_MAX_LENGTH }),
+  z.transform((notes: string) => notes || null),
+);

@@ -1,0 +1,27 @@
+import { randomUUID } from 'expo-crypto';
+
+import { useProfile } from '../contexts/ProfileContext';
+import { useServices } from '../contexts/ServicesContext';
+import { createProfileSnapshot } from '../domain/calories';
+import { createMachineWorkout, EMPTY_MACHINE_FORM } from '../domain/machineWorkout';
+import { useCreateWorkout } from '../hooks/useWorkouts';
+import type { RootScreenProps } from '../navigation/types';
+import { MachineForm } from './workoutForm/MachineForm';
+
+export function AddWorkoutScreen({ navigation }: RootScreenProps<'AddWorkout'>) {
+  const { clock } = useServices().device;
+  const snapshot = createProfileSnapshot(useProfile(), clock.getNowMs());
+  const createWorkout = useCreateWorkout();
+
+  return (
+    <MachineForm
+      defaultValues={EMPTY_MACHINE_FORM}
+      snapshot={snapshot}
+      saveStatus={createWorkout.status}
+      onSubmit={(entry) =>
+        createWorkout.mutate({ workout: createMachineWorkout(randomUUID(), entry, snapshot) })
+      }
+      onSaved={() => navigation.popTo('Tabs', { screen: 'History' })}
+    />
+  );
+}

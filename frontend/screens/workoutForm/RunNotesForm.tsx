@@ -1,0 +1,42 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod/mini';
+
+import { FormField } from '../../components/FormField';
+import { FormScreen, type SaveStatus } from '../../components/FormScreen';
+import { notesSchema } from '../../domain/text';
+
+const formSchema = z.object({ notes: notesSchema });
+
+interface RunNotesFormProps {
+  notes: string | null;
+  saveStatus: SaveStatus;
+  onSubmit: (changes: { notes: string | null }) => void;
+}
+
+export function RunNotesForm({ notes, saveStatus, onSubmit }: RunNotesFormProps) {
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: { notes: notes ?? '' },
+    resolver: zodResolver(formSchema),
+  });
+
+  return (
+    <FormScreen
+      title="Edit run"
+      saveLabel="Save changes"
+      saveStatus={saveStatus}
+      isDirty={formState.isDirty}
+      onSave={() => void handleSubmit((changes) => onSubmit(changes))()}
+    >
+      <FormField
+        control={control}
+        name="notes"
+        label="Notes"
+        placeholder="How did it feel?"
+        hint="Only you can see your notes."
+        multiline
+        autoFocus
+      />
+    </FormScreen>
+  );
+}
