@@ -56,6 +56,7 @@ const config: ExpoConfig = {
       ...HEALTH_CONNECT_PERMISSIONS.map((name) => `android.permission.health.${name}`),
     ],
     blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
