@@ -4,6 +4,7 @@ import type { ServerState, User } from './state';
 import { HttpError, type Handlers } from './types';
 
 const PUBLIC_URL = 'https://hopmile.example';
+const INVITE_CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 
 export const accountHandlers = {
   '/auth/request-code': {
@@ -34,7 +35,7 @@ export const accountHandlers = {
     put: ({ getUser, body }) => Object.assign(getUser().account, { profile: body }),
     patch({ getUser, body }) {
       const { account } = getUser();
-      if (!account.profile) throw new HttpError(404, 'not_found');
+      if (!account.profile) throw new HttpError(409, 'profile_missing');
       return Object.assign(account, { profile: { ...account.profile, ...body } });
     },
     delete({ state, getUser }) {
@@ -44,7 +45,7 @@ export const accountHandlers = {
   '/invites': {
     post({ state, getUser }) {
       const user = getUser();
-      const code = (user.inviteCode ??= randomUUID().slice(0, 8).toUpperCase());
+      const code = (user.inviteCode ??= createInviteCode());
       const invitees = Object.values(state.usersById).filter(
         ({ account }) => account.invitedBy === code,
       );
@@ -54,7 +55,7 @@ export const accountHandlers = {
   '/invites/{code}/accept': {
     post({ state, getUser, path }) {
       const user = getUser();
-      const code = path.code.trim().toUpperCase();
+      const code = path.code.toUpperCase();
       const inviter = Object.values(state.usersById).find(({ inviteCode }) => inviteCode === code);
       if (!inviter) throw new HttpError(404, 'invite_not_found');
       if (inviter === user) throw new HttpError(409, 'own_invite');
@@ -67,6 +68,12 @@ export const accountHandlers = {
 
 export function normalizeEmail(email: string): string {
   return email.trim().toLowerCase();
+}
+
+function createInviteCode(): string {
+  return Array.from({ length: 8 }, () =>
+    INVITE_CODE_ALPHABET.charAt(Math.random() * INVITE_CODE_ALPHABET.length),
+  ).join('');
 }
 
 function findOrCreateUser(state: ServerState, email: string): User {

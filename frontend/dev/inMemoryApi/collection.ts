@@ -4,10 +4,15 @@ import type { Collection, User } from './state';
 import { HttpError } from './types';
 
 export function getItem<Item>(collection: Collection<Item>, id: string): Item {
-  const row = collection[id];
-  if (!row) throw new HttpError(404, 'not_found');
-  if (!row.item) throw new HttpError(410, 'gone');
-  return row.item;
+  const item = collection[id]?.item;
+  if (!item) throw new HttpError(404, 'not_found');
+  return item;
+}
+
+/** Unlike a read, a write tells a deleted id from an unknown one. */
+export function getItemForWrite<Item>(collection: Collection<Item>, id: string): Item {
+  if (collection[id]?.item === null) throw new HttpError(410, 'gone');
+  return getItem(collection, id);
 }
 
 /** A null `item` writes a tombstone. */
@@ -26,10 +31,11 @@ export function insertItem<Item extends { id: string }>(
   user: User,
   collection: Collection<Item>,
   item: Item,
+  markCreated: () => void,
 ): Item {
-  return collection[item.id]
-    ? getItem(collection, item.id)
-    : writeItem(user, collection, item.id, item);
+  if (collection[item.id]) return getItemForWrite(collection, item.id);
+  markCreated();
+  return writeItem(user, collection, item.id, item);
 }
 
 export function getPage<Item>(

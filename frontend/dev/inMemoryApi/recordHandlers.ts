@@ -1,5 +1,5 @@
 import type { Schemas } from '../../services/api/wireFormat';
-import { getItem, getPage, insertItem, writeItem } from './collection';
+import { getItem, getItemForWrite, getPage, insertItem, writeItem } from './collection';
 import type { User } from './state';
 import { HttpError, type Handlers } from './types';
 
@@ -10,18 +10,18 @@ export const recordHandlers = {
   '/workouts': {
     get({ getUser, query }) {
       const user = getUser();
-      return getPage(user, user.workouts, Number(query.cursor ?? 0), WORKOUT_PAGE_SIZE);
+      return getPage(user, user.workouts, Number(query.cursor), WORKOUT_PAGE_SIZE);
     },
-    post({ getUser, body }) {
+    post({ getUser, body, markCreated }) {
       const user = getUser();
-      return insertItem(user, user.workouts, dropUnknownRoute(user, body));
+      return insertItem(user, user.workouts, dropUnknownRoute(user, body), markCreated);
     },
   },
   '/workouts/{id}': {
     get: ({ getUser, path }) => getItem(getUser().workouts, path.id),
     patch({ getUser, path, body }) {
       const user = getUser();
-      const workout = { ...getItem(user.workouts, path.id), ...body };
+      const workout = { ...getItemForWrite(user.workouts, path.id), ...body };
       return writeItem(user, user.workouts, path.id, dropUnknownRoute(user, workout));
     },
     delete({ getUser, path }) {
@@ -33,31 +33,33 @@ export const recordHandlers = {
   '/workouts/{id}/points': {
     get({ getUser, path, query }) {
       const user = getUser();
-      getItem(user.workouts, path.id);
       const chunk = user.pointChunks[path.id]?.[Number(query.chunkIndex)];
       if (!chunk) throw new HttpError(404, 'not_found');
       return chunk;
     },
     put({ getUser, path, body }) {
       const user = getUser();
-      getItem(user.workouts, path.id);
+      getItemForWrite(user.workouts, path.id);
       user.pointChunks[path.id] = { ...user.pointChunks[path.id], [body.chunkIndex]: body };
     },
   },
   '/routes': {
     get({ getUser, query }) {
       const user = getUser();
-      return getPage(user, user.routes, Number(query.cursor ?? 0), ROUTE_PAGE_SIZE);
+      return getPage(user, user.routes, Number(query.cursor), ROUTE_PAGE_SIZE);
     },
-    post({ getUser, body }) {
+    post({ getUser, body, markCreated }) {
       const user = getUser();
-      return insertItem(user, user.routes, body);
+      return insertItem(user, user.routes, body, markCreated);
     },
   },
   '/routes/{id}': {
     patch({ getUser, path, body }) {
       const user = getUser();
-      return writeItem(user, user.routes, path.id, { ...getItem(user.routes, path.id), ...body });
+      return writeItem(user, user.routes, path.id, {
+        ...getItemForWrite(user.routes, path.id),
+        ...body,
+      });
     },
     delete({ getUser, path }) {
       const user = getUser();

@@ -1,6 +1,7 @@
 /** Turns a request into a call of its handler, and the result into a response. */
 
 import { accountHandlers, normalizeEmail } from './accountHandlers';
+import { listVenues, searchBeers } from './beers';
 import { recordHandlers } from './recordHandlers';
 import type { ServerState } from './state';
 import { HttpError, type HandlerRequest, type Handlers } from './types';
@@ -8,7 +9,20 @@ import { HttpError, type HandlerRequest, type Handlers } from './types';
 const API_HANDLERS = {
   ...accountHandlers,
   ...recordHandlers,
-} satisfies Partial<Handlers>;
+  '/health': { get: () => ({ status: 'ok' }) },
+  '/venues': {
+    get({ getUser, query }) {
+      getUser();
+      return listVenues({ lat: Number(query.lat), lon: Number(query.lon) });
+    },
+  },
+  '/beers/search': {
+    get({ getUser, query }) {
+      getUser();
+      return searchBeers(query);
+    },
+  },
+} satisfies Handlers;
 
 const DEV_HANDLERS = {
   '/dev/sign-in-code': {
@@ -35,6 +49,8 @@ export async function handleRequest(state: ServerState, request: Request): Promi
   const handler = route?.handlers[request.method.toLowerCase()];
   if (!route || !handler) return createErrorResponse(404, 'not_found');
 
+  let status = 200;
+
   function getUser() {
     const user = state.usersById[state.userIdsByToken[String(token)] ?? ''];
     if (!user) throw new HttpError(401, 'unauthorized');
@@ -46,11 +62,14 @@ export async function handleRequest(state: ServerState, request: Request): Promi
       state,
       token,
       getUser,
+      markCreated: () => (status = 201),
       path: route.pattern.exec(url.pathname)?.groups,
       query: Object.fromEntries(url.searchParams),
       body: bodyText ? JSON.parse(bodyText) : undefined,
     });
-    return body === undefined ? new Response(null, { status: 204 }) : createJsonResponse(200, body);
+    return body === undefined
+      ? new Response(null, { status: 204 })
+      : createJsonResponse(status, body);
   } catch (error) {
     if (error instanceof HttpError) return createErrorResponse(error.status, error.code);
     throw error;

@@ -20,6 +20,8 @@ export interface HandlerRequest<Operation extends OperationShape = OperationShap
   token: string | null;
   /** Throws a 401 without a valid token. */
   getUser(): User;
+  /** Answers 201 instead of 200. */
+  markCreated(): void;
   path: Operation['parameters']['path'];
   query: Record<keyof NonNullable<Operation['parameters']['query']>, string>;
   body: JsonOf<Operation['requestBody']>;

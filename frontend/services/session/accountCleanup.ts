@@ -1,3 +1,4 @@
+import { clearVenueCache } from '../beers/venueCache';
 import { deleteUserDatabase } from '../database/database';
 import type { DeviceServices } from '../device';
 import { clearKnownUserId, type Identity } from './identity';
@@ -8,5 +9,6 @@ export async function deleteAccountData(
   { userId, email }: Identity,
 ): Promise<void> {
   await deleteUserDatabase(device.database, userId);
+  await clearVenueCache(userId);
   await clearKnownUserId(email);
 }

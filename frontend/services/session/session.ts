@@ -4,6 +4,7 @@ import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
 
 import type { Profile } from '../../domain/models';
 import { createApiClient, getData, type ApiClient } from '../api/client';
+import { clearVenueCache } from '../beers/venueCache';
 import { createEmitter } from '../createEmitter';
 import { createTaskQueue } from '../createTaskQueue';
 import { getProfile } from '../database/profile';
@@ -172,6 +173,7 @@ export function createSession(device: DeviceServices, queryClient: QueryClient):
 
   async function signOut() {
     const account = getIdleAccount();
+    await clearVenueCache(account.userId);
     await clearCurrentIdentity();
     await stopAccount();
     // Signing out does not wait for the server: a session that it never hears about expires.

@@ -51,7 +51,7 @@ async function downloadChunk(
     await database.write((sql) => saveChunk(sql, id, chunk));
     return chunk;
   } catch (error) {
-    if (hasStatus(error, 404) || hasStatus(error, 410)) return null;
+    if (hasStatus(error, 404)) return null;
     throw error;
   }
 }
