@@ -1,14 +1,11 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 
+import { logFailure } from '../services/logFailure';
 import { useIsForegroundOnly } from './useIsForegroundOnly';
 import { useRecorderState } from './useRecorderState';
 
 const KEEP_AWAKE_TAG = 'run';
-
-function warnOfFailure(error: unknown) {
-  console.warn('Keep-awake request failed', error);
-}
 
 /** Keeps the screen on, whichever screen shows, while locking the phone would pause the run. */
 export function useRunKeepAwake(): void {
@@ -19,7 +16,7 @@ export function useRunKeepAwake(): void {
 
   useEffect(() => {
     if (!shouldKeepAwake) return;
-    activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(warnOfFailure);
-    return () => void deactivateKeepAwake(KEEP_AWAKE_TAG).catch(warnOfFailure);
+    activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(logFailure('Keep-awake request'));
+    return () => void deactivateKeepAwake(KEEP_AWAKE_TAG).catch(logFailure('Keep-awake request'));
   }, [shouldKeepAwake]);
 }

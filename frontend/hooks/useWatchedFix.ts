@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '../contexts/ServicesContext';
 import type { LocationFix } from '../domain/models';
+import { logFailure } from '../services/logFailure';
 import { useIsScreenVisible } from './useIsScreenVisible';
 
 /** The latest fix. GPS runs only while `isEnabled` and the calling screen is visible. */
@@ -13,9 +14,7 @@ export function useWatchedFix(isEnabled: boolean): LocationFix | null {
   useEffect(() => {
     if (!shouldWatch) return;
     // Without updates the screen keeps showing that it is searching, and Start reports the cause.
-    const watch = location.watchPosition(setFix).catch((error: unknown) => {
-      console.warn('Position updates did not start', error);
-    });
+    const watch = location.watchPosition(setFix).catch(logFailure('Watching the position'));
     return () => void watch.then((stopWatching) => stopWatching?.());
   }, [location, shouldWatch]);
 

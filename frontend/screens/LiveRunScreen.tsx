@@ -59,7 +59,7 @@ export function LiveRunScreen({ navigation }: RootScreenProps<'LiveRun'>) {
           onPress={() => setCameraResetCount((count) => count + 1)}
         />
       }
-      footer={<RunControls isPaused={pauseReason !== null} />}
+      footer={<RunControls pauseReason={pauseReason} />}
     >
       <RunNotices pauseReason={pauseReason} signal={signal} />
       <LiveMetrics />

@@ -3,14 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
+import type { PauseReason } from '../../domain/recording';
 import { useRecorderProgress } from '../../hooks/useFinishedRun';
 import { useRunCommand } from '../../hooks/useRunCommand';
 import { spacing } from '../../theme';
 import { HoldToFinishButton } from './HoldToFinishButton';
 
-export function RunControls({ isPaused }: { isPaused: boolean }) {
+export function RunControls({ pauseReason }: { pauseReason: PauseReason | null }) {
   const { runCommand, errorMessage } = useRunCommand();
   const progress = useRecorderProgress();
+  // An auto-pause ends by itself, so the button offers to make it a manual one.
+  const isPaused = pauseReason !== null && pauseReason !== 'auto';
+  const pauseLabel = pauseReason === 'auto' ? 'Stay paused' : 'Pause';
 
   return (
     <>
@@ -22,7 +26,7 @@ export function RunControls({ isPaused }: { isPaused: boolean }) {
       {progress !== null && <ProgressBar value={progress} label="Measuring your run" />}
       <View style={styles.buttons}>
         <Button
-          label={isPaused ? 'Resume' : 'Pause'}
+          label={isPaused ? 'Resume' : pauseLabel}
           icon={isPaused ? 'play' : 'pause'}
           variant={isPaused ? 'primary' : 'secondary'}
           size="large"

@@ -9,11 +9,13 @@ import { getUtcOffsetMin } from '../../domain/calendar';
 import { createProfileSnapshot } from '../../domain/calories';
 import type { LocationFix, Workout, WorkoutChanges } from '../../domain/models';
 import type { ActiveRun } from '../../domain/recording';
+import { createEmitter } from '../createEmitter';
 import { createTaskQueue } from '../createTaskQueue';
 import { deleteActiveRun, putActiveRun } from '../database/activeRun';
 import type { Database } from '../database/database';
 import type { Store } from '../database/store';
 import type { DeviceServices } from '../device';
+import { logFailure } from '../logFailure';
 import { RecorderError } from './errors';
 import type { LiveRun } from './liveTrack';
 import { recoverRun } from './recovery';
@@ -76,17 +78,13 @@ function getStatus(session: RunSession | null): RunStatus {
   return session.isRecording() ? 'recording' : 'paused';
 }
 
-function warnOnFailure(task: Promise<void>) {
-  task.catch((error: unknown) => console.warn('Recorder task failed', error));
-}
-
 export async function createRecorder({
   device,
   database,
   store,
 }: RecorderDependencies): Promise<Recorder> {
   const enqueue = createTaskQueue();
-  const listeners = new Set<() => void>();
+  const emitter = createEmitter();
   const recovery = await recoverRun(device, database);
   let session = recovery && openSession(recovery.run, recovery.clock);
   let isRestoring = session !== null;
@@ -112,7 +110,7 @@ export async function createRecorder({
 
   function publishState(progress: number | null = null) {
     state = createState(progress);
-    listeners.forEach((listener) => listener());
+    emitter.emit();
   }
 
   function getNowMs() {
@@ -174,21 +172,20 @@ export async function createRecorder({
     }
   }
 
-  warnOnFailure(runCommand(restoreRun));
+  runCommand(restoreRun).catch(logFailure('Restoring the run'));
   const unsubscribeForeground = device.isForeground.subscribe((isForeground) => {
-    if (isForeground) return;
-    warnOnFailure(runCommand(async (atMs) => session?.pauseUnlessBackgroundAllowed(atMs)));
+    runCommand(async (atMs) =>
+      isForeground ? session?.enterForeground(atMs) : session?.enterBackground(atMs),
+    ).catch(logFailure('Handling a foreground change'));
   });
 
   return {
     getState: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: emitter.subscribe,
     getElapsedSec: () => session?.getElapsedSec() ?? 0,
     getNowMs,
-    addFixes: (fixes) => runCommand(async () => session?.addFixes(fixes)),
+    addFixes: (fixes) =>
+      runCommand(() => (session ? session.addFixes(fixes) : stopTracking(device.location))),
     start: (options = { routeId: null, goal: null }) =>
       runCommand((atMs) => startRun(atMs, options)),
     pause: () => runCommand(async (atMs) => requireSession().pause(atMs, 'manual')),

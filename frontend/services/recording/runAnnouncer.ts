@@ -15,23 +15,19 @@ import {
 import { calculateGoalProgress } from '../../domain/recordingGoal';
 import type { TrackTotals } from '../../domain/trackTotals';
 import type { SpeechService } from '../device/speech';
+import { logFailure } from '../logFailure';
 
 type Totals = Pick<TrackTotals, 'distanceM' | 'calories'>;
 
 export type RunAnnouncer = ReturnType<typeof createRunAnnouncer>;
 
-/** A cue is never awaited, and its failure never affects the recording. */
-function warnOnFailure(cue: Promise<void>) {
-  cue.catch((error: unknown) => console.warn('Run cue failed', error));
-}
-
-/** Milestones within `initialTotals` count as announced. */
+/** Cues are never awaited. Milestones within `initialTotals` count as announced. */
 export function createRunAnnouncer(speech: SpeechService, initialTotals: Totals) {
   // Calories can fall a little while the open window changes band, so the maximum is kept.
   let announcedTotals = initialTotals;
 
   function speakCue(text: string, profile: Profile) {
-    if (profile.voiceCues) warnOnFailure(speech.speak(text));
+    if (profile.voiceCues) speech.speak(text).catch(logFailure('Voice cue'));
   }
 
   function announcePhaseChange(previousRun: ActiveRun, run: ActiveRun, profile: Profile) {
@@ -58,7 +54,7 @@ export function createRunAnnouncer(speech: SpeechService, initialTotals: Totals)
     }
     if (isGoalReached) speakCue(GOAL_CUE, profile);
     if (isGoalReached || hasRisen(countBeers)) {
-      warnOnFailure(notificationAsync(NotificationFeedbackType.Success));
+      notificationAsync(NotificationFeedbackType.Success).catch(logFailure('Haptic cue'));
     }
     announcedTotals = {
       distanceM: totals.distanceM,

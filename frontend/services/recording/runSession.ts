@@ -49,6 +49,8 @@ export function createRunSession(options: RunSessionOptions) {
   let track = createLiveTrack(options.run);
   let announcer = createRunAnnouncer(device.speech, track.getTotals());
   let finishedRun: FinishedRun | null = null;
+  /** True while the location updates are those that a killed process started. */
+  let isTrackingInherited = false;
 
   /** The change holds in memory even when SQLite refuses it, so that Pause always pauses. */
   async function changeRun(run: ActiveRun) {
@@ -74,6 +76,7 @@ export function createRunSession(options: RunSessionOptions) {
   /** Stores the outcome of recovery and rebuilds the totals from the stored fixes. */
   async function restore() {
     const run = track.getRun();
+    isTrackingInherited = needsFixes(run);
     await changeRun(run);
     if (run.phase.status !== 'finished') await reloadTrack(run);
     else finishedRun = await measureFinishedRun(database, run, onProgress);
@@ -97,7 +100,14 @@ export function createRunSession(options: RunSessionOptions) {
     if (needsFixes(track.getRun())) await changeRunWithCue(pauseRun(track.getRun(), atMs, reason));
   }
 
-  async function pauseUnlessBackgroundAllowed(atMs: number) {
+  /** Android restarts its location service only from the foreground. */
+  async function enterForeground(atMs: number) {
+    if (!isTrackingInherited || !needsFixes(track.getRun())) return;
+    isTrackingInherited = false;
+    await startTracking(device.location).catch(() => pause(atMs, 'interrupted'));
+  }
+
+  async function enterBackground(atMs: number) {
     const permission = await device.location.getPermission();
     if (allowsBackgroundRecording(permission, await requireProfile(database))) return;
     await pause(atMs, 'background');
@@ -134,7 +144,8 @@ export function createRunSession(options: RunSessionOptions) {
     restore,
     addFixes,
     pause,
-    pauseUnlessBackgroundAllowed,
+    enterForeground,
+    enterBackground,
     resume,
     finish,
     trim: finishAt,

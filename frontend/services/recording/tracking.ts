@@ -2,6 +2,7 @@
 
 import type { Profile } from '../../domain/models';
 import type { LocationPermission, LocationService } from '../device/location';
+import { logFailure } from '../logFailure';
 import { RecorderError } from './errors';
 
 export function allowsRecording(permission: LocationPermission | undefined): boolean {
@@ -27,10 +28,6 @@ export async function startTracking(location: LocationService): Promise<void> {
 }
 
 /** A failure must not block a pause or a finish, and the next launch stops the updates again. */
-export async function stopTracking(location: LocationService): Promise<void> {
-  try {
-    await location.stopTracking();
-  } catch (error) {
-    console.warn('Location updates did not stop', error);
-  }
+export function stopTracking(location: LocationService): Promise<void> {
+  return location.stopTracking().catch(logFailure('Stopping location updates'));
 }
