@@ -9,7 +9,7 @@ import { HttpError, type HandlerRequest, type Handlers } from './types';
 const API_HANDLERS = {
   ...accountHandlers,
   ...recordHandlers,
-  '/health': { get: () => ({ status: 'ok' }) },
+  '/health': { get: () => ({ version: 'in-memory' }) },
   '/venues': {
     get({ getUser, query }) {
       getUser();
