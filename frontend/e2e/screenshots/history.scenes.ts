@@ -79,3 +79,16 @@ test('history on a new phone', async ({ page, phone, account, captureScene }) =>
   await expect(page.getByText('Restoring your workouts…')).toBeVisible();
   await captureScene('history-restoring');
 });
+
+test('history with an unreadable database', async ({ page, phone, account, captureScene }) => {
+  await phone.signIn(account);
+  await openHistory(page);
+  await expect(page.getByText('No workouts yet', { exact: true })).toBeVisible();
+  await page.evaluate(() => {
+    const state = window.hopmileFlowBridge.launchApp().session.getState();
+    if ('account' in state) state.account.database.read = () => Promise.reject(new Error('I/O'));
+  });
+  await page.getByRole('radio', { name: 'Runs' }).click();
+  await expect(page.getByText('Couldn’t load your workouts')).toBeVisible();
+  await captureScene('history-error');
+});
