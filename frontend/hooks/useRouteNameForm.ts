@@ -1,4 +1,4 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
 
@@ -12,5 +12,5 @@ const routeNameSchema = z.object({
 
 /** The sheet owns the form, so that what was typed survives an accidental dismissal. */
 export function useRouteNameForm(name: string) {
-  return useForm({ resolver: standardSchemaResolver(routeNameSchema), values: { name } });
+  return useForm({ resolver: zodResolver(routeNameSchema), values: { name } });
 }

@@ -146,7 +146,10 @@ async function buildRun(
     .filter((segment) => segment.length > 0);
 
   // The segments and times of an unedited Hopmile export are exact, so nothing is inferred.
-  const recording = document.recording && matchesTrack(document.recording, segments.flat()) ? document.recording : null;
+  const recording =
+    document.recording && matchesTrack(document.recording, segments.flat())
+      ? document.recording
+      : null;
   const intervals = recording ? segments : findActiveIntervals(segments, maxSpeedKmh);
   if (intervals.length === 0) throw createTooShortError();
 
@@ -162,7 +165,11 @@ async function buildRun(
     snapshot,
     utcOffsetMin: recording?.utcOffsetMin ?? document.utcOffsetMin ?? getUtcOffsetMin(startedAtMs),
   });
-  return { kind: 'run', workout: { ...workout, ...summariseHeartRate(listPoints(runTracks)) }, points };
+  return {
+    kind: 'run',
+    workout: { ...workout, ...summariseHeartRate(listPoints(runTracks)) },
+    points,
+  };
 }
 
 /** Throws a `GpxError` that names the cause when the file is neither a run nor a route. */

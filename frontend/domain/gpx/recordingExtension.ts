@@ -31,7 +31,10 @@ export function parseRecordingExtension(attributes: unknown): RecordingExtension
 }
 
 /** False once another program has cropped the track or moved it in time. */
-export function matchesTrack(recording: RecordingExtension, fixes: readonly LocationFix[]): boolean {
+export function matchesTrack(
+  recording: RecordingExtension,
+  fixes: readonly LocationFix[],
+): boolean {
   const { startedAtMs, endedAtMs, pointCount } = recording;
   return (
     fixes.length === pointCount &&

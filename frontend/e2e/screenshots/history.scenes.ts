@@ -26,7 +26,11 @@ async function importRun(phone: Phone) {
 test('history', async ({ page, phone, account, captureScene }) => {
   await account.createRun({ startedAtMs: getPastMs(0, 1) });
   await account.createMachineWorkout({ startedAtMs: getPastMs(2, 0), calories: 236 });
-  await account.createRun({ startedAtMs: getPastMs(4, 10), distanceM: 42_195, durationSec: 14_712 });
+  await account.createRun({
+    startedAtMs: getPastMs(4, 10),
+    distanceM: 42_195,
+    durationSec: 14_712,
+  });
   await account.createMachineWorkout({ startedAtMs: getPastMs(6, 0), type: 'bike', calories: 470 });
   await account.createMachineWorkout({
     startedAtMs: getPastMs(8, 0),

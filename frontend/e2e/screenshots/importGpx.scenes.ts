@@ -34,12 +34,15 @@ test('import GPX', async ({ page, phone, account, captureScene }) => {
   await expect(page.getByText('Saved to your routes')).toBeVisible();
 
   // The second file never finishes loading, which holds the import half-way.
-  await page.evaluate((text) => {
-    window.hopmileFlowBridge.launchApp().device.filePicker.pickFiles = async () => [
-      { name: 'Lunch_Run.gpx', sizeBytes: 1, readText: async () => text },
-      { name: 'Sunday_Long_Run.gpx', sizeBytes: 1, readText: () => new Promise(() => undefined) },
-    ];
-  }, buildGpx([createLoopPoints(5)]));
+  await page.evaluate(
+    (text) => {
+      window.hopmileFlowBridge.launchApp().device.filePicker.pickFiles = async () => [
+        { name: 'Lunch_Run.gpx', sizeBytes: 1, readText: async () => text },
+        { name: 'Sunday_Long_Run.gpx', sizeBytes: 1, readText: () => new Promise(() => undefined) },
+      ];
+    },
+    buildGpx([createLoopPoints(5)]),
+  );
   await page.getByRole('button', { name: 'Choose more files' }).click();
   await expect(page.getByText('Importing 2 of 2…')).toBeVisible();
   await captureScene('import-gpx-progress');

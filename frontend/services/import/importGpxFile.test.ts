@@ -28,7 +28,9 @@ function importFile(overrides: Partial<PickedFile> = {}, nowMs = START_MS + DAY_
 test('stores the run and syncs it', async () => {
   expect((await importFile()).kind).toBe('imported');
   await phone.account.sync.syncNow();
-  expect(await listServerWorkouts(phone.server)).toMatchObject([{ origin: 'gpx', distanceM: 1800 }]);
+  expect(await listServerWorkouts(phone.server)).toMatchObject([
+    { origin: 'gpx', distanceM: 1800 },
+  ]);
 });
 
 test('does not import the same file twice', async () => {
@@ -80,6 +82,8 @@ test('reports a file that cannot be read', async () => {
 
 test('reports a full disk and stores nothing', async () => {
   phone.files.setWriteFailure(true);
-  expect(await importFile()).toMatchObject({ message: expect.stringContaining('couldn’t be saved') });
+  expect(await importFile()).toMatchObject({
+    message: expect.stringContaining('couldn’t be saved'),
+  });
   expect(await listLocalWorkouts(phone.account)).toEqual([]);
 });
