@@ -17,7 +17,8 @@ import { Sheet } from './Sheet';
 
 export function RunRecoverySheet() {
   const openActiveRun = useStartRun();
-  const isRestoring = useRecorderState((state) => state.isRestoring);
+  // A short restore ends before any screen opens; a long one shows its progress on Live run.
+  const isRestoring = useRecorderState((state) => state.isRestoring && state.progress === null);
   const isIdle = useRecorderState((state) => state.status === 'idle');
   const isRecovered = useRecorderState((state) => state.isRecovered);
   const isLaunchHandled = useRef(false);

@@ -14,7 +14,7 @@ import { formatDistance } from '../../domain/format';
 import type { StoredRoute } from '../../domain/models';
 import { useRetrySync } from '../../hooks/useSync';
 import { radii, spacing, useTheme } from '../../theme';
-import { useRunEstimates } from '../runSetup/useRunEstimates';
+import { useRunEstimates } from '../../hooks/useRunEstimates';
 
 const THUMBNAIL_SIZE = 88;
 

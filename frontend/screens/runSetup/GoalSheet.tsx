@@ -10,8 +10,8 @@ import { Touchable } from '../../components/Touchable';
 import { useProfile } from '../../contexts/ProfileContext';
 import { formatGoal, type RunGoal } from '../../domain/recordingGoal';
 import { convertUnitToMetres } from '../../domain/units';
+import { useRunEstimates } from '../../hooks/useRunEstimates';
 import { radii, spacing, useTheme } from '../../theme';
-import { useRunEstimates } from './useRunEstimates';
 
 const KIND_OPTIONS = [
   { value: 'beers', label: 'Beers' },

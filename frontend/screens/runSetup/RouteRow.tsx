@@ -5,8 +5,8 @@ import type { TouchableProps } from '../../components/Touchable';
 import { useProfile } from '../../contexts/ProfileContext';
 import { formatDistance } from '../../domain/format';
 import type { Route } from '../../domain/models';
+import { useRunEstimates } from '../../hooks/useRunEstimates';
 import { OPTION_PICTURE_SIZE, OptionRow } from './OptionRow';
-import { useRunEstimates } from './useRunEstimates';
 
 interface RouteRowProps extends TouchableProps {
   route: Route;

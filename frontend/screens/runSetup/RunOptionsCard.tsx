@@ -9,12 +9,12 @@ import { Text } from '../../components/Text';
 import { useProfile } from '../../contexts/ProfileContext';
 import { formatGoal, type RunGoal } from '../../domain/recordingGoal';
 import { useSavedRoute } from '../../hooks/useRoutes';
+import { useRunEstimates } from '../../hooks/useRunEstimates';
 import { spacing } from '../../theme';
 import { GoalSheet } from './GoalSheet';
 import { OPTION_PICTURE_SIZE, OptionRow } from './OptionRow';
 import { RouteRow } from './RouteRow';
 import { RouteSheet } from './RouteSheet';
-import { useRunEstimates } from './useRunEstimates';
 
 const CHEVRON = <Icon name="chevron-forward" size={18} color="textMuted" />;
 const CHANGE_LABEL = (

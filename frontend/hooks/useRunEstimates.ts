@@ -1,13 +1,13 @@
-import { useProfile } from '../../contexts/ProfileContext';
-import { useServices } from '../../contexts/ServicesContext';
-import { calculateBeersEarned } from '../../domain/beers';
+import { useProfile } from '../contexts/ProfileContext';
+import { useServices } from '../contexts/ServicesContext';
+import { calculateBeersEarned } from '../domain/beers';
 import {
   createProfileSnapshot,
   estimateRouteCalories,
   estimateRunDistanceM,
-} from '../../domain/calories';
-import { formatShortDistance, getBeerNoun } from '../../domain/format';
-import type { RunGoal } from '../../domain/recordingGoal';
+} from '../domain/calories';
+import { formatShortDistance, getBeerNoun } from '../domain/format';
+import type { RunGoal } from '../domain/recordingGoal';
 
 /** Converts between distance and beers for this runner, at a typical pace. */
 export function useRunEstimates() {
