@@ -71,7 +71,7 @@ export function describeMissingVenues(
     error: {
       icon: 'alert-circle-outline',
       title: 'Beers didn’t load',
-      message: 'Your phone may be short of storage space.',
+      message: 'Something went wrong on our side. Give it another go.',
       ...retry,
     },
   };

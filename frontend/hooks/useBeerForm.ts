@@ -1,4 +1,4 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import {
@@ -19,7 +19,7 @@ export function useBeerForm(
   onValid: (beer: Beer) => void,
 ): { form: BeerForm; submit(): void } {
   const form = useForm({
-    resolver: standardSchemaResolver(beerFormSchema),
+    resolver: zodResolver(beerFormSchema),
     defaultValues: createBeerFormInput(beer, favouriteBeer),
   });
   const { brewery, abv, externalId } = beer;

@@ -18,8 +18,11 @@ export async function readVenueCache(userId: string, nowMs: number): Promise<Ven
   return null;
 }
 
+/** Never rejects, because the search is still worth showing when storage is full. */
 export function writeVenueCache(userId: string, search: VenueSearch): Promise<void> {
-  return AsyncStorage.setItem(getStorageKey(userId), JSON.stringify(search));
+  return AsyncStorage.setItem(getStorageKey(userId), JSON.stringify(search)).catch((error) =>
+    console.warn('failed to cache the venue search', error),
+  );
 }
 
 export function clearVenueCache(userId: string): Promise<void> {

@@ -1,0 +1,49 @@
+import { expect, test } from './support/test';
+
+const HOUR_MS = 3_600_000;
+
+test('check 9: offline beer search falls back to cache', async ({ page, phone, account }) => {
+  await phone.signIn(account);
+  await expect(page.getByText('Data provided by Untappd')).toBeVisible();
+  await phone.kill();
+  await phone.controls.network.setValue(false);
+  await phone.controls.clock.advance(2 * HOUR_MS);
+  await phone.launch();
+
+  await page.getByRole('tab', { name: 'Beers' }).click();
+
+  await expect(page.getByRole('radio', { name: /Hop House/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Harbour IPA/ })).toBeVisible();
+  await expect(page.getByText('Offline · 2 h ago').last()).toBeVisible();
+  await phone.expectAccessible();
+});
+
+test('a beer at a venue becomes the favourite', async ({ page, phone, account }) => {
+  await phone.signIn(account);
+  await page.getByRole('button', { name: 'See all' }).click();
+  await page.getByRole('button', { name: /^Harbour IPA/ }).click();
+
+  await page.getByRole('radio', { name: '568' }).click();
+  await expect(page.getByLabel('Calories per serving')).toHaveValue('298');
+  await phone.expectAccessible();
+  await page.getByRole('button', { name: 'Set as favourite' }).click();
+
+  await expect(page.getByRole('button', { name: /^Harbour IPA Your favourite/ })).toBeVisible();
+  await expect
+    .poll(() => account.request('GET', '/me'))
+    .toMatchObject({
+      profile: { favouriteBeer: { name: 'Harbour IPA', servingMl: 568, kcalPerServing: 298 } },
+    });
+});
+
+test('a pin scrolls the list to its venue', async ({ page, phone, account }) => {
+  await phone.signIn(account);
+  await page.getByRole('tab', { name: 'Beers' }).click();
+  const row = page.getByRole('radio', { name: /The Marsh Arms/ });
+  await expect(row).not.toBeInViewport();
+
+  await page.getByRole('button', { name: 'The Marsh Arms on the map' }).click();
+
+  await expect(row).toBeChecked();
+  await expect(row).toBeInViewport();
+});
