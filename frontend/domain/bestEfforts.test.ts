@@ -103,6 +103,12 @@ describe('findNewPersonalBests', () => {
     expect(findNewPersonalBests(run, bests)).toEqual([]);
   });
 
+  it('ignores a run that is longer by under 10 m', () => {
+    const bests = [createBest('best1kSec', 280), createBest('distanceM', 1_491)];
+
+    expect(findNewPersonalBests(run, bests)).toEqual([]);
+  });
+
   it('reports nothing for the first run', () => {
     expect(findNewPersonalBests(run, [])).toEqual([]);
   });

@@ -1,4 +1,10 @@
-import { createTicks, getDecimalStep } from './chartScale';
+import {
+  createBarTicks,
+  createElevationTicks,
+  createPaceTicks,
+  createTicks,
+  getDecimalStep,
+} from './chartScale';
 
 describe('getDecimalStep', () => {
   it.each([
@@ -22,5 +28,35 @@ describe('createTicks', () => {
 
   it('has no floating-point noise', () => {
     expect(createTicks(0.4, 0.6, 0.2)).toEqual([0.4, 0.6]);
+  });
+});
+
+describe('createBarTicks', () => {
+  it('runs from zero past the tallest bar', () => {
+    expect(createBarTicks([3, 13.5])).toEqual([0, 5, 10, 15]);
+  });
+
+  it('has a range when every bar is zero', () => {
+    expect(createBarTicks([0, 0])).toEqual([0, 1]);
+  });
+});
+
+describe('createPaceTicks', () => {
+  it('puts the slowest pace first and centres a steady one', () => {
+    expect(createPaceTicks([359.9, 360, 360.1])).toEqual([390, 360, 330]);
+  });
+
+  it('is not stretched by a stop', () => {
+    expect(createPaceTicks([300, 300, 300, 3_000])).toEqual([480, 360, 240]);
+  });
+});
+
+describe('createElevationTicks', () => {
+  it('does not magnify flat ground', () => {
+    expect(createElevationTicks([20, 21], 1)).toEqual([20, 25, 30, 35]);
+  });
+
+  it('is round in the displayed unit', () => {
+    expect(createElevationTicks([0, 100], 4)).toEqual([0, 50, 100]);
   });
 });

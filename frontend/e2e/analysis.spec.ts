@@ -1,0 +1,75 @@
+import { START_TIME_MS } from '../dev/standIns/clock';
+import { finishRun, startRun } from './support/run';
+import { expect, test } from './support/test';
+
+const DAY_MS = 86_400_000;
+
+test('a forgotten finish is cut from the saved run', async ({ page, phone, account, database }) => {
+  await phone.signIn(account);
+  await startRun(phone);
+  await phone.controls.location.run({ durationSec: 1800, speedKmh: 10.5, batchSize: 600 });
+  await phone.controls.location.run({ durationSec: 420, speedKmh: 45, batchSize: 600 });
+  await finishRun(phone);
+  await expect(page.getByText('Finish where you stopped, at 18:35?')).toBeVisible();
+  await expect(page.getByLabel('Time: 37:00')).toBeVisible();
+  await phone.expectAccessible();
+
+  await page.getByRole('button', { name: 'Finish at 18:35' }).click();
+
+  await expect(page.getByLabel('Time: 30:00')).toBeVisible();
+  await expect(page.getByLabel('Avg pace /km: 5:43')).toBeVisible();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect
+    .poll(() =>
+      database.query('SELECT duration_sec FROM workouts WHERE user_id = $1', [account.id]),
+    )
+    .toEqual([{ duration_sec: 1800 }]);
+});
+
+test('a restored run downloads its splits and charts', async ({ page, phone, account }) => {
+  await account.createRun();
+  await phone.signIn(account);
+  const row = page.getByRole('button', { name: /Afternoon run/ });
+  await expect(row).toBeVisible();
+  await phone.controls.network.setValue(false);
+  await row.click();
+  await expect(page.getByText('You’re offline. Splits and charts')).toBeVisible();
+  await expect(page.getByTestId('map-path').first()).toBeVisible();
+
+  await phone.controls.network.setValue(true);
+
+  await expect(page.getByLabel(/^km \d: \d:\d\d per km/)).toHaveCount(5);
+  await page.getByRole('slider', { name: 'Elevation chart' }).click();
+  await expect(page.getByText(/^\d+ m at \d\.\d\d km$/)).toBeVisible();
+  await phone.expectAccessible();
+});
+
+test('personal bests follow a restore and a delete', async ({ page, phone, account }) => {
+  await account.createRun({ startedAtMs: START_TIME_MS - DAY_MS, best5kSec: 1500 });
+  await account.createRun({ startedAtMs: START_TIME_MS - 7 * DAY_MS, best5kSec: 1680 });
+  await phone.signIn(account);
+  await page.getByRole('button', { name: /Earned this week/ }).click();
+  const best5k = page.getByRole('button', { name: /Fastest 5 km/ });
+  await expect(best5k).toContainText('25:00');
+  await phone.expectAccessible();
+
+  await best5k.click();
+  await page.getByRole('button', { name: 'Delete workout' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+
+  await expect(best5k).toContainText('28:00');
+  await expect(page.getByRole('radio', { name: 'Beers: 0 beers' })).toBeVisible();
+});
+
+test('a tap on a bar selects its period', async ({ page, phone, account }) => {
+  await account.createMachineWorkout({ startedAtMs: Date.parse('2023-06-01T12:00Z') });
+  await phone.signIn(account);
+  await page.getByRole('button', { name: /Earned this week/ }).click();
+  await page.getByRole('radio', { name: 'Year' }).click();
+  const chart = page.getByRole('slider', { name: 'Beers by year' });
+  await expect(chart).toHaveAttribute('aria-valuetext', 'This year: 0 beers');
+
+  await chart.click({ position: { x: 20, y: 100 } });
+
+  await expect(chart).toHaveAttribute('aria-valuetext', '2023: 2.0 beers');
+});
