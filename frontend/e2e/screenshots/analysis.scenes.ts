@@ -2,15 +2,11 @@ import type { Page } from '@playwright/test';
 
 import { START_TIME_MS } from '../../dev/standIns/clock';
 import type { TestAccount } from '../support/account';
-import { finishRun, recordRun, startRun } from '../support/run';
+import { finishRun, getButton, recordRun, startRun } from '../support/run';
 import { expect, test } from '../support/scenes';
 
 const DAY_MS = 86_400_000;
 const HOUSE_LAGER = { brewery: null, servingMl: 330, abv: 4.8, externalId: null };
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function scrollToText(page: Page, text: string) {
   await page.getByText(text, { exact: true }).evaluate((element) => {
@@ -79,7 +75,7 @@ test('run summary with a forgotten finish', async ({ page, phone, account, captu
   await finishRun(phone);
   await captureScene('run-summary-forgotten-finish', { includeSmall: true });
 
-  await getButton(page, /^Finish at/).click();
+  await getButton(page, 'Finish at 18:42').click();
   await expect(getButton(page, 'Undo')).toBeVisible();
   await captureScene('run-summary-trimmed');
 
