@@ -1,6 +1,8 @@
 //! The development entry point: the real server, with stand-ins that need no key or account.
 
 mod mailbox;
+mod sample_history;
+mod sample_tracks;
 
 use std::io::IsTerminal;
 use std::sync::Arc;
@@ -51,6 +53,11 @@ async fn main() -> anyhow::Result<()> {
         .await
         .context(DATABASE_HELP)?;
     let db = database::connect_and_migrate(&config).await?;
+    sample_history::seed_test_login(&db).await?;
+    println!(
+        "Test login: {}. Sign-in codes are printed here.",
+        sample_history::TEST_EMAIL
+    );
 
     let mailbox = Arc::new(Mailbox::default());
     let state = AppState::new(config, db, mailbox.clone())?;

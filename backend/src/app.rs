@@ -12,14 +12,15 @@ use tower_http::set_header::SetResponseHeaderLayer;
 use tracing::Instrument;
 
 use crate::error::{ApiError, ApiResult, ErrorCode};
-use crate::routes;
 use crate::state::AppState;
+use crate::{pages, routes};
 
 const MAX_BODY_BYTES: usize = 2 * 1024 * 1024;
 
 pub fn create_app(state: AppState) -> Router {
     let request_timeout = Duration::from_secs(state.config.request_timeout_sec);
     Router::from(routes::create_router())
+        .merge(pages::create_router())
         .fallback(async || ApiError::new(ErrorCode::NotFound, "no route matches the path"))
         .method_not_allowed_fallback(async || {
             ApiError::new(ErrorCode::MethodNotAllowed, "the path has no such method")
@@ -48,7 +49,7 @@ async fn log_request(request: Request, next: Next) -> Response {
     span.in_scope(|| {
         tracing::info!(
             status = response.status().as_u16(),
-            duration_ms = started_at.elapsed().as_secs_f64() * 1000.0,
+            duration_ms = started_at.elapsed().as_micros() as f64 / 1000.0,
             "request finished"
         );
     });

@@ -11,6 +11,7 @@ pub mod extractors;
 pub mod jobs;
 pub mod mail;
 pub mod openapi;
+pub mod pages;
 pub mod rate_limit;
 pub mod revisions;
 pub mod routes;
