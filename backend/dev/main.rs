@@ -1,5 +1,6 @@
 //! The development entry point: the real server, with stand-ins that need no key or account.
 
+mod beer_provider;
 mod mailbox;
 mod sample_history;
 mod sample_tracks;
@@ -16,12 +17,13 @@ use sqlx::Postgres;
 use sqlx::migrate::MigrateDatabase;
 use tower_http::cors::CorsLayer;
 
+use crate::beer_provider::SampleBeerProvider;
 use crate::mailbox::Mailbox;
 
 const DEFAULT_PUBLIC_URL: &str = "http://localhost/";
 
 /// Replace the production defaults. The environment still overrides them.
-const DEFAULT_SETTINGS: [(&str, &str); 8] = [
+const DEFAULT_SETTINGS: [(&str, &str); 9] = [
     ("database_url", "postgres://localhost/hopmile_dev"),
     ("database_pool_size", "5"),
     ("code_secret", "development-only-secret-of-32-characters"),
@@ -30,6 +32,7 @@ const DEFAULT_SETTINGS: [(&str, &str); 8] = [
     ("codes_per_minute", "1000"),
     ("codes_per_day", "100000"),
     ("client_code_requests_per_hour", "100000"),
+    ("untappd_hourly_limit", "100000"),
 ];
 
 const DATABASE_HELP: &str = "cannot open the development database.
@@ -60,7 +63,12 @@ async fn main() -> anyhow::Result<()> {
     );
 
     let mailbox = Arc::new(Mailbox::default());
-    let state = AppState::new(config, db, mailbox.clone())?;
+    let state = AppState::new(
+        config,
+        db,
+        mailbox.clone(),
+        Some(Arc::new(SampleBeerProvider)),
+    )?;
     let app = app::create_app(state.clone())
         .merge(mailbox::create_router(mailbox))
         .layer(CorsLayer::permissive());

@@ -5,6 +5,8 @@ use std::net::IpAddr;
 use ipnet::IpNet;
 use url::Url;
 
+use crate::untappd::UntappdConfig;
+
 #[derive(clap::Parser)]
 pub struct Config {
     /// PostgreSQL connection URL.
@@ -70,4 +72,7 @@ pub struct Config {
     /// The app's Google Play page, linked from the invite page.
     #[arg(long, env)]
     pub play_store_url: Option<Url>,
+
+    #[command(flatten)]
+    pub untappd: UntappdConfig,
 }

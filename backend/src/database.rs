@@ -9,7 +9,11 @@ use sqlx::{Connection, PgConnection, PgPool};
 use crate::config::Config;
 
 const CONNECT_TIMEOUT: Duration = Duration::from_secs(10);
-const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(3);
+const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
+const PING_TIMEOUT: Duration = Duration::from_secs(2);
+
+/// A connection is checked on release, so a busy one needs no second check on the request's path.
+const MAX_UNCHECKED_IDLE_TIME: Duration = Duration::from_secs(1);
 
 /// Bounds how long a request, or an instance that has vanished, can hold a user's row lock.
 const SESSION_OPTIONS: [(&str, &str); 2] = [
@@ -38,7 +42,26 @@ pub async fn connect_and_migrate(config: &Config) -> anyhow::Result<PgPool> {
     Ok(PgPoolOptions::new()
         .max_connections(config.database_pool_size)
         .acquire_timeout(ACQUIRE_TIMEOUT)
+        .test_before_acquire(false)
+        .before_acquire(|connection, metadata| {
+            Box::pin(async move {
+                if metadata.idle_for > MAX_UNCHECKED_IDLE_TIME {
+                    ping_with_timeout(connection).await?;
+                }
+                Ok(true)
+            })
+        })
+        // The pool's own ping on release has no timeout, so a silent host would exhaust the pool.
+        .after_release(|connection, _| {
+            Box::pin(async move { ping_with_timeout(connection).await.map(|()| true) })
+        })
         .connect_lazy_with(options.options(SESSION_OPTIONS)))
+}
+
+async fn ping_with_timeout(connection: &mut PgConnection) -> sqlx::Result<()> {
+    tokio::time::timeout(PING_TIMEOUT, connection.ping())
+        .await
+        .map_err(std::io::Error::from)?
 }
 
 /// Whether repeating the request may succeed.

@@ -5,6 +5,7 @@ use sqlx::Connection;
 use tokio_cron_scheduler::{Job as CronJob, JobScheduler};
 
 use crate::state::AppState;
+use crate::untappd::MAINTAIN_UNTAPPD_CACHE;
 
 pub struct Job {
     pub name: &'static str,
@@ -19,7 +20,7 @@ pub const DELETE_EXPIRED_ROWS: Job = Job {
     run: |state| Box::pin(delete_expired_rows(state)),
 };
 
-const JOBS: &[Job] = &[DELETE_EXPIRED_ROWS];
+const JOBS: &[Job] = &[DELETE_EXPIRED_ROWS, MAINTAIN_UNTAPPD_CACHE];
 
 pub async fn start_scheduler(state: &AppState) -> anyhow::Result<JobScheduler> {
     let scheduler = JobScheduler::new().await?;

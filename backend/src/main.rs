@@ -27,7 +27,8 @@ async fn main() -> anyhow::Result<()> {
         .init();
 
     let mailer = Arc::new(SmtpMailer::new(smtp)?);
+    let beer_provider = config.untappd.create_provider()?;
     let db = database::connect_and_migrate(&config).await?;
-    let state = AppState::new(config, db, mailer)?;
+    let state = AppState::new(config, db, mailer, beer_provider)?;
     server::serve(app::create_app(state.clone()), state).await
 }

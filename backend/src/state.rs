@@ -7,6 +7,7 @@ use sqlx::PgPool;
 use crate::config::Config;
 use crate::email_codes::CodeHasher;
 use crate::mail::Mailer;
+use crate::untappd::{BeerProvider, BeerService};
 
 #[derive(Clone)]
 pub struct AppState {
@@ -14,11 +15,22 @@ pub struct AppState {
     pub config: Arc<Config>,
     pub mailer: Arc<dyn Mailer>,
     pub code_hasher: CodeHasher,
+    pub beers: BeerService,
 }
 
 impl AppState {
-    pub fn new(config: Config, db: PgPool, mailer: Arc<dyn Mailer>) -> anyhow::Result<Self> {
+    pub fn new(
+        config: Config,
+        db: PgPool,
+        mailer: Arc<dyn Mailer>,
+        beer_provider: Option<Arc<dyn BeerProvider>>,
+    ) -> anyhow::Result<Self> {
         Ok(Self {
+            beers: BeerService::new(
+                db.clone(),
+                beer_provider,
+                config.untappd.untappd_hourly_limit,
+            ),
             db,
             mailer,
             code_hasher: CodeHasher::new(&config.code_secret)?,

@@ -1,6 +1,6 @@
 use std::sync::Arc;
 
-use clap::{CommandFactory, Parser};
+use clap::{CommandFactory, FromArgMatches};
 use heck::ToKebabCase;
 use hopmile::config::Config;
 use hopmile::mail::{SmtpConfig, SmtpMailer};
@@ -78,7 +78,8 @@ impl TestApp {
 
     /// The state of an instance inside the test process, for calling jobs.
     pub fn create_state(&self) -> AppState {
-        let command = Config::command();
+        // The server process does not inherit this environment, so neither does its configuration.
+        let command = Config::command().mut_args(|argument| argument.env(None));
         let arguments = self.settings.iter().filter_map(|(name, value)| {
             let option = name.to_kebab_case();
             let is_known = command
@@ -86,13 +87,24 @@ impl TestApp {
                 .any(|known| known.get_long() == Some(&option));
             is_known.then(|| format!("--{option}={value}"))
         });
-        let config = Config::parse_from(["hopmile".to_owned()].into_iter().chain(arguments));
+        let matches = command
+            .clone()
+            .no_binary_name(true)
+            .get_matches_from(arguments);
+        let config = Config::from_arg_matches(&matches).unwrap();
         let mailer = SmtpMailer::new(SmtpConfig {
             smtp_url: self.smtp.url.clone(),
             mail_from: MAIL_FROM.parse().unwrap(),
             smtp_timeout_sec: 8,
         });
-        AppState::new(config, self.db.clone(), Arc::new(mailer.unwrap())).unwrap()
+        let beer_provider = config.untappd.create_provider().unwrap();
+        AppState::new(
+            config,
+            self.db.clone(),
+            Arc::new(mailer.unwrap()),
+            beer_provider,
+        )
+        .unwrap()
     }
 
     pub async fn request_code(&self, email: &str) -> TestResponse {
