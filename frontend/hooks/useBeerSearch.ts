@@ -22,9 +22,10 @@ export type BeerSearchState =
 function useDebouncedText(text: string): string {
   const [debouncedText, setDebouncedText] = useState(text);
   useEffect(() => {
+    if (text === debouncedText) return;
     const timer = setTimeout(() => setDebouncedText(text), DEBOUNCE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [text]);
+  }, [text, debouncedText]);
   return debouncedText;
 }
 

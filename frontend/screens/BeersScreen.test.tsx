@@ -5,6 +5,10 @@ import { openURL } from 'expo-linking';
 import { getProfile } from '../services/database/profile';
 import { renderApp } from '../test/renderApp';
 
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   openURL: jest.fn(async () => true),
@@ -77,7 +81,7 @@ describe('Beers nearby', () => {
     expect(await screen.findByText('Offline · 2 h ago')).toBeOnTheScreen();
 
     act(() => controls.network.setValue(true));
-    await waitFor(() => expect(screen.queryByText(/Offline/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/Offline/)).not.toBeOnTheScreen());
   });
 
   test('links to settings when location is denied', async () => {

@@ -63,7 +63,7 @@ export function BeerFormSheet({ beer, favouriteBeer, onConfirm, onClose }: BeerF
         />
       )}
       <BeerServingFields form={form} abv={beer.abv} onSubmit={submit} />
-      <Button label="Set as favourite" onPress={submit} />
+      <Button label="Use this beer" onPress={submit} />
       <Button variant="text" size="small" label="Cancel" onPress={handleClose} />
     </Sheet>
   );

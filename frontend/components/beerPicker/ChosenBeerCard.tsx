@@ -22,7 +22,7 @@ export function ChosenBeerCard({ beer, onEdit }: ChosenBeerCardProps) {
       <BeerGlass fill={1} height={48} />
       <View accessible aria-live="polite" style={styles.texts}>
         <Text variant="label" color="textMuted">
-          {beer ? 'Your favourite' : 'Until you choose'}
+          {beer ? 'Your choice' : 'Until you choose'}
         </Text>
         <Text variant="bodyStrong">{name}</Text>
         <Text variant="caption" color="textMuted">

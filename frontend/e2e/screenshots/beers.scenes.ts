@@ -132,7 +132,7 @@ test('beer picker', async ({ page, phone, account, captureScene }) => {
   await page.getByText(/no beer by that name/).waitFor();
   await captureScene('beer-picker-no-results');
   await page.getByRole('button', { name: 'Enter a beer by hand' }).click();
-  await page.getByRole('button', { name: 'Set as favourite' }).click();
+  await page.getByRole('button', { name: 'Use this beer' }).click();
   await captureScene('beer-picker-by-hand', { includeSmall: true });
   await page.getByRole('button', { name: 'Cancel' }).click();
 
