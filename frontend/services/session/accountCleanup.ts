@@ -8,7 +8,7 @@ export async function deleteAccountData(
   device: DeviceServices,
   { userId, email }: Identity,
 ): Promise<void> {
-  await deleteUserDatabase(device.database, userId);
   await clearVenueCache(userId);
+  await deleteUserDatabase(device.database, userId);
   await clearKnownUserId(email);
 }
