@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, TAB_BUTTON_OVERHANG, useTheme } from '../theme';
+import { Divider } from './Divider';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -24,6 +25,9 @@ export function Screen({
 }: ScreenProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = contentHeight > viewportHeight + spacing.md;
   const bottomInset = isInTabs ? TAB_BUTTON_OVERHANG : insets.bottom;
   const contentBottomPadding = spacing.md + (footer ? 0 : bottomInset);
 
@@ -38,6 +42,8 @@ export function Screen({
       {isScrollable ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
+          onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
           contentContainerStyle={[styles.content, { paddingBottom: contentBottomPadding }]}
         >
           {children}
@@ -45,6 +51,7 @@ export function Screen({
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
+      {footer && isOverflowing && <Divider />}
       {footer && (
         <View style={[styles.footer, { paddingBottom: bottomInset + spacing.sm }]}>{footer}</View>
       )}
@@ -55,5 +62,5 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.md, paddingTop: spacing.xxs },
-  footer: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingTop: spacing.xs },
+  footer: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
 });

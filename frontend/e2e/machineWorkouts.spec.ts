@@ -43,7 +43,7 @@ test('check 6: past beers stay fixed', async ({ page, phone, account }) => {
   await page.getByRole('button', { name: 'Enter a beer by hand' }).click();
   await page.getByLabel('Beer name').fill('Night Stout');
   await page.getByLabel('Calories per serving').fill('200');
-  await page.getByRole('button', { name: 'Set as favourite' }).click();
+  await page.getByRole('button', { name: 'Use this beer' }).click();
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByRole('button', { name: /Night Stout.*200 kcal/ })).toBeVisible();
   await page.getByRole('button', { name: 'Past workouts' }).click();

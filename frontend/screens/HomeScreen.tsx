@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../components/Button';
-import { FieldRow } from '../components/FieldRow';
 import { IconButton } from '../components/IconButton';
 import { ListGroup } from '../components/ListGroup';
 import { ListRow } from '../components/ListRow';
@@ -41,19 +40,21 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
     <Screen header={header} isInTabs>
       <View style={styles.activity}>
         <WeekCard onPress={() => navigation.navigate('Progress')} />
-        <FieldRow>
+        <View style={styles.actions}>
           <Button
             label={isRunActive ? 'Back to run' : 'Start run'}
             icon="play"
             onPress={() => startRun()}
+            style={styles.action}
           />
           <Button
             label="Add workout"
             icon="add"
             variant="secondary"
             onPress={() => navigation.navigate('AddWorkout')}
+            style={styles.action}
           />
-        </FieldRow>
+        </View>
         <LastWorkoutCard
           onOpen={(workoutId) => navigation.navigate('WorkoutDetail', { workoutId })}
         />
@@ -73,4 +74,6 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
 
 const styles = StyleSheet.create({
   activity: { gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, minWidth: '42%' },
 });

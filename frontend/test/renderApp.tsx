@@ -1,4 +1,5 @@
-import { configure, render, screen } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure, render, screen } from '@testing-library/react-native';
 
 import { App } from '../App';
 import { createInMemoryApi } from '../dev/inMemoryApi';
@@ -13,6 +14,7 @@ import { signIn } from './signIn';
 export const TEST_EMAIL = 'runner@example.com';
 
 configure({ asyncUtilTimeout: 15_000 });
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 const openServices: AppServices[] = [];
 

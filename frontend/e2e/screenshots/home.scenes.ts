@@ -6,6 +6,7 @@ const DAY_MS = 86_400_000;
 test('home, empty', async ({ page, phone, account, captureScene }) => {
   await phone.signIn(account);
   await expect(page.getByText(/No workouts yet/)).toBeVisible();
+  await expect(page.getByText('Data provided by Untappd')).toBeVisible();
   await captureScene('home-empty');
 });
 

@@ -74,7 +74,7 @@ export function WeekCard({ onPress }: { onPress: () => void }) {
           <>
             <View style={styles.row}>
               <BeerTotal beers={beers} />
-              <BeerGlassRow beers={beers} height={width < NARROW_SCREEN_WIDTH ? 32 : 44} />
+              <BeerGlassRow beers={beers} height={width < NARROW_SCREEN_WIDTH ? 28 : 44} />
             </View>
             <Text variant="caption" color="textMuted">
               {formatWeekDetails(days, units)}

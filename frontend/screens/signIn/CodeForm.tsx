@@ -50,7 +50,8 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps) {
   return (
     <>
       <Text color="textMuted" align="center">
-        Enter the code we sent to <Text variant="bodyStrong">{email}</Text>
+        Enter the code we sent to{'\n'}
+        <Text variant="bodyStrong">{email}</Text>
       </Text>
       <TextField
         label="6-digit code"

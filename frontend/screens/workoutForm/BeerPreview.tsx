@@ -19,7 +19,7 @@ export function BeerPreview({ energy }: BeerPreviewProps) {
     <Card accessible aria-live="polite" variant="highlight" style={styles.card}>
       <View>
         <Text variant="label" color="textMuted">
-          {energy ? `${formatInteger(energy.calories)} kcal earns` : 'Enter a duration to see'}
+          {energy ? `${formatInteger(energy.calories)} kcal earns` : 'That earns'}
         </Text>
         <BeerTotal beers={beers} variant="numberLarge" />
       </View>

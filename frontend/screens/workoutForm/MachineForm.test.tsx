@@ -3,15 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { listOperations } from '../../services/database/outbox';
 import { getLatestWorkout } from '../../services/database/workouts';
 import type { Account } from '../../services/session/account';
+import { pressButton, typeInto } from '../../test/interactions';
 import { renderApp } from '../../test/renderApp';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function typeInto(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 async function saveWorkout(account: Account) {
   await pressButton('Save workout');

@@ -88,10 +88,10 @@ export function MachineForm({ saveStatus, onSaved, ...options }: MachineFormProp
           />
         </ListGroup>
       )}
+      <BeerPreview energy={form.energy} />
       {workout && (
         <FormField control={control} name="notes" label="Notes" placeholder="Optional" multiline />
       )}
-      <BeerPreview energy={form.energy} />
     </FormScreen>
   );
 }
