@@ -7,7 +7,7 @@ test('acceptance check 7: route can be saved and reused', async ({
   database,
 }) => {
   await phone.signIn(account);
-  await page.getByRole('button', { name: 'Start run' }).first().click();
+  await page.getByRole('button', { name: 'Start run' }).click();
   await page.getByRole('button', { name: 'Start', exact: true }).click();
   const finishButton = page.getByRole('button', { name: 'Hold to finish' });
   await expect(finishButton).toBeVisible();
@@ -29,7 +29,7 @@ test('acceptance check 7: route can be saved and reused', async ({
     .poll(() => database.query('SELECT name FROM routes WHERE user_id = $1', [account.id]))
     .toEqual([{ name: 'River loop' }]);
 
-  await page.getByRole('button', { name: 'Start run' }).last().click();
+  await page.getByRole('button', { name: 'Record a run' }).click();
   await page.getByRole('button', { name: /route/i }).click();
   await page.getByRole('dialog').getByText('River loop').click();
   await page.getByRole('button', { name: 'Start', exact: true }).click();
