@@ -5,15 +5,15 @@ import path from 'node:path';
 import { PREVIEW_URL, RUNNING_PREVIEW_URL } from './e2e/support/settings';
 
 const EXPORT_TIMEOUT_MS = 15 * 60_000;
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** In order of preference. The headless shell has no browser UI to render, so it is the fastest. */
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    CHROMIUM_NAMES.flatMap((name) => directories.map((dir) => path.join(dir, name))).find(
-      existsSync,
-    );
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = CHROMIUM_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) throw new Error('chromium is not on PATH; install it or set CHROMIUM_PATH');
   return executablePath;
 }

@@ -1,5 +1,6 @@
 /** Hands the simulated phone to a Playwright flow, which decides when the app launches. */
 import { registerRootComponent } from 'expo';
+import { Dimensions } from 'react-native';
 
 import { App } from '../../App';
 import { createAppServices, type AppServices } from '../../services/createAppServices';
@@ -14,6 +15,8 @@ interface FlowBridge {
   controls: StandInControls;
   /** Starts the app on the first call. */
   launchApp(): AppServices;
+  /** Sets what `useWindowDimensions` reports. A browser always reports 1. */
+  setFontScale(fontScale: number): void;
 }
 
 declare global {
@@ -22,6 +25,18 @@ declare global {
     hopmileFlowSettings?: FlowSettings;
     hopmileFlowBridge: FlowBridge;
   }
+}
+
+function createFontScaleSetter(): FlowBridge['setFontScale'] {
+  let currentFontScale = 1;
+  // This listener is registered before the app's, which then receive the changed object.
+  Dimensions.addEventListener('change', (dimensions) => {
+    dimensions.window.fontScale = currentFontScale;
+  });
+  return (fontScale) => {
+    currentFontScale = fontScale;
+    visualViewport?.dispatchEvent(new Event('resize'));
+  };
 }
 
 export function exposeFlowBridge({ apiUrl }: FlowSettings): void {
@@ -39,5 +54,9 @@ export function exposeFlowBridge({ apiUrl }: FlowSettings): void {
     return services;
   }
 
-  window.hopmileFlowBridge = { controls, launchApp: () => (runningServices ??= startApp()) };
+  window.hopmileFlowBridge = {
+    controls,
+    launchApp: () => (runningServices ??= startApp()),
+    setFontScale: createFontScaleSetter(),
+  };
 }

@@ -5,15 +5,15 @@ import { START_TIME_MS } from '../../dev/standIns/clock';
 import { getLoopPosition, LOOP_LENGTH_M } from '../../dev/standIns/loop';
 import { calculateBeersEarned } from '../../domain/beers';
 import { createProfileSnapshot } from '../../domain/calories';
-import type { LocationFix, Profile, Route, TrackPoint, Workout } from '../../domain/models';
+import type { LocationFix, Profile, Route, Workout } from '../../domain/models';
 import { encodePolyline } from '../../domain/polyline';
 import { createRunWorkout } from '../../domain/runWorkout';
 import { measureTrack } from '../../domain/track';
 import { serializeRoute, serializeWorkout, type Schemas } from '../../services/api/wireFormat';
+import { createChunk, getChunkCount } from '../../services/database/pointChunks';
 import { buildProfile, buildRoute, buildWorkout } from '../../test/records';
 import { API_URL } from './settings';
 
-const CHUNK_POINT_COUNT = 5000;
 const ROUTE_VERTEX_COUNT = 200;
 const DEFAULT_START_MS = START_TIME_MS - 2 * 3_600_000;
 
@@ -70,19 +70,6 @@ function createLoopFixes(startedAtMs: number, durationSec: number, distanceM: nu
   });
 }
 
-function createChunk(points: TrackPoint[], chunkIndex: number): Schemas['TrackChunk'] {
-  const chunk = points.slice(chunkIndex * CHUNK_POINT_COUNT, (chunkIndex + 1) * CHUNK_POINT_COUNT);
-  return {
-    chunkIndex,
-    timestampsMs: chunk.map((point) => point.timestampMs),
-    lats: chunk.map((point) => point.lat),
-    lons: chunk.map((point) => point.lon),
-    accuraciesM: chunk.map((point) => point.accuracyM),
-    altitudesM: chunk.map((point) => point.altitudeM),
-    segmentIndexes: chunk.map((point) => point.segmentIndex),
-  };
-}
-
 export async function createAccount(): Promise<TestAccount> {
   const email = createEmail();
   const code = await requestSignInCode(email);
@@ -125,7 +112,7 @@ export async function createAccount(): Promise<TestAccount> {
         utcOffsetMin: 0,
       });
       const workout = await uploadWorkout(draft, overrides);
-      for (let index = 0; index * CHUNK_POINT_COUNT < points.length; index++) {
+      for (let index = 0; index < getChunkCount(points.length); index++) {
         await request('PUT', `/workouts/${workout.id}/points`, createChunk(points, index));
       }
       return workout;

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import path from 'node:path';
 
 import { findAccessibilityFaults, findSmallTargets } from './accessibility';
+import { withLargeText } from './largeText';
 import { SCREENS } from './phone';
 import { expect, test as flowTest } from './test';
 
@@ -10,6 +11,7 @@ const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../screenshots');
 /** Lets React re-render and layouts settle after a change of theme or size. */
 const SETTLE_DELAY_MS = 350;
 
+/** `includeSmall` adds the two tight layouts: a 320 x 568 screen, and 200% text. */
 type CaptureScene = (name: string, options?: { includeSmall?: boolean }) => Promise<void>;
 
 async function saveScreenshot(page: Page, fileName: string): Promise<void> {
@@ -32,6 +34,8 @@ export const test = flowTest.extend<{ captureScene: CaptureScene }>({
       await saveScreenshot(page, `${name}.small`);
       expect.soft(await findSmallTargets(page), `targets, ${name}.small`).toEqual([]);
       await phone.setScreen(SCREENS.regular);
+
+      await withLargeText(page, () => saveScreenshot(page, `${name}.large`));
     }),
 });
 
