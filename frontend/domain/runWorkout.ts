@@ -15,7 +15,7 @@ import { createTimeline } from './timeline';
 import type { MeasuredTrack } from './track';
 
 const MIN_RUN_DURATION_SEC = 60;
-const MIN_RUN_DISTANCE_M = 50;
+export const MIN_RUN_DISTANCE_M = 50;
 
 interface RunWorkoutInput {
   id: string;

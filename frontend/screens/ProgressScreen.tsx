@@ -11,6 +11,7 @@ import { SegmentedControl } from '../components/SegmentedControl';
 import { Skeleton } from '../components/Skeleton';
 import { SkeletonRows } from '../components/SkeletonRows';
 import { BUCKETS_PER_PAGE, type ProgressPeriod } from '../domain/progress';
+import { useIsOnline } from '../hooks/useIsOnline';
 import { usePersonalBests, useProgressPage } from '../hooks/useProgress';
 import { useStartRun } from '../hooks/useStartRun';
 import { useSyncState } from '../hooks/useSync';
@@ -31,6 +32,8 @@ export function ProgressScreen({ navigation }: RootScreenProps<'Progress'>) {
   const page = useProgressPage(period, Math.floor(selectedOffset / BUCKETS_PER_PAGE[period]));
   const bests = usePersonalBests();
   const { isRestoring } = useSyncState();
+  const isOnline = useIsOnline();
+  const hasWorkouts = Boolean(page.data?.firstWorkoutDate);
   const startRun = useStartRun();
 
   const handlePeriodChange = (nextPeriod: ProgressPeriod) => {
@@ -46,13 +49,22 @@ export function ProgressScreen({ navigation }: RootScreenProps<'Progress'>) {
     if (page.isError || bests.isError) {
       return <ErrorState onRetry={handleRetry} />;
     }
-    if (!page.data || !bests.data || (isRestoring && page.data.firstWorkoutDate === null)) {
+    if (!page.data || !bests.data || (isRestoring && isOnline && !hasWorkouts)) {
       return (
         <>
           <Skeleton height={50} radius={radii.sm} />
           <Skeleton height={320} radius={radii.lg} />
           <SkeletonRows count={3} />
         </>
+      );
+    }
+    if (isRestoring && !hasWorkouts) {
+      return (
+        <EmptyState
+          icon="cloud-offline-outline"
+          title="You’re offline"
+          message="Your progress will appear once your history has downloaded."
+        />
       );
     }
     if (page.data.firstWorkoutDate === null) {
@@ -88,7 +100,7 @@ export function ProgressScreen({ navigation }: RootScreenProps<'Progress'>) {
 
   return (
     <Screen header={<ScreenHeader title="Progress" onBack={navigation.goBack} />}>
-      {isRestoring && (
+      {isRestoring && (isOnline || hasWorkouts) && (
         <Notice icon="cloud-download-outline">
           Your history is still downloading, so some workouts may be missing.
         </Notice>

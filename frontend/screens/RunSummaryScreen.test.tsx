@@ -1,9 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { START_TIME_MS } from '../dev/standIns/clock';
 import { getLatestWorkout } from '../services/database/workouts';
 import { buildWorkout } from '../test/records';
 import { renderApp } from '../test/renderApp';
+
+const BACK_PRESS = { type: 'hardwareBackPress', timeStamp: 0 };
 
 type Phone = Awaited<ReturnType<typeof renderApp>>;
 
@@ -94,6 +97,19 @@ describe('Run summary', () => {
     await screen.findByText('Earned this week');
     expect(phone.account.recorder.getState().status).toBe('idle');
     expect(await getSavedWorkout(phone)).toBeNull();
+  });
+
+  it("keeps the run when Android's back button leaves the screen", async () => {
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    const phone = await renderApp();
+    await openSummary(phone);
+
+    act(() => {
+      [...addBackListener.mock.calls].reverse().some(([, handleBack]) => handleBack(BACK_PRESS));
+    });
+
+    expect(await screen.findByText('Your run isn’t saved yet')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Back to run' })).toBeOnTheScreen();
   });
 
   it('returns to the live run on Resume', async () => {

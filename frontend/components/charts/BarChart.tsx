@@ -8,7 +8,7 @@ const HEIGHT = 176;
 const BAR_WIDTH_RATIO = 0.72;
 const BAR_RADIUS = 5;
 const MIN_BAR_HEIGHT = 4;
-const UNSELECTED_OPACITY = 0.45;
+const UNSELECTED_OPACITY = 0.55;
 
 interface BarChartProps {
   label: string;

@@ -4,12 +4,13 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { G, Line, Text as SvgText } from 'react-native-svg';
 
 import { createLinearScale } from '../../domain/chartScale';
-import { fonts, useTheme } from '../../theme';
+import { fonts, spacing, useTheme } from '../../theme';
 
 const AXIS_FONT_SIZE = 12;
 const TOP_PADDING = 10;
 const X_AXIS_HEIGHT = 22;
-const Y_AXIS_WIDTH = 48;
+/** An upper estimate: SVG text cannot be measured before it is drawn. */
+const CHARACTER_WIDTH = 7.5;
 /** A shorter horizontal movement is left to the scroll view. */
 const DRAG_THRESHOLD = 8;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -45,6 +46,10 @@ interface ChartFrameProps {
   children: (plot: Plot) => ReactNode;
 }
 
+function estimateLabelWidth({ label }: Tick): number {
+  return label.length * CHARACTER_WIDTH;
+}
+
 /** A chart's axes and its selection: by tap, by drag, or as a slider for screen readers. */
 export function ChartFrame({
   label,
@@ -60,7 +65,8 @@ export function ChartFrame({
 }: ChartFrameProps) {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
-  const plotWidth = width - Y_AXIS_WIDTH;
+  const yAxisWidth = Math.max(...yTicks.map(estimateLabelWidth)) + spacing.xs;
+  const plotWidth = width - yAxisWidth;
   const bottom = height - X_AXIS_HEIGHT;
   const plot: Plot = {
     width: plotWidth,
@@ -123,7 +129,7 @@ export function ChartFrame({
               {xTicks.map((tick) => (
                 <SvgText
                   key={tick.value}
-                  x={plot.getX(tick.value)}
+                  x={Math.max(plot.getX(tick.value), estimateLabelWidth(tick) / 2)}
                   y={height - 4}
                   textAnchor="middle"
                 >

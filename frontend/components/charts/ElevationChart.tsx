@@ -1,5 +1,5 @@
 import { createElevationTicks } from '../../domain/chartScale';
-import { formatElevation, formatInteger } from '../../domain/format';
+import { formatElevation } from '../../domain/format';
 import type { DistanceUnit } from '../../domain/models';
 import type { SeriesPoint } from '../../domain/timeline';
 import { convertMetresToFeet } from '../../domain/units';
@@ -15,6 +15,7 @@ interface ElevationChartProps {
 export function ElevationChart({ series, gainM, units }: ElevationChartProps) {
   const unitsPerMetre = units === 'km' ? 1 : convertMetresToFeet(1);
   const altitudesM = series.map((point) => point.value);
+  const formatAltitude = (altitudeM: number) => formatElevation(altitudeM, units);
 
   return (
     <DistanceChart
@@ -23,8 +24,8 @@ export function ElevationChart({ series, gainM, units }: ElevationChartProps) {
       series={series}
       units={units}
       ticks={createElevationTicks(altitudesM, unitsPerMetre)}
-      formatTick={(altitudeM) => formatInteger(altitudeM * unitsPerMetre)}
-      formatValue={(altitudeM) => formatElevation(altitudeM, units)}
+      formatTick={formatAltitude}
+      formatValue={formatAltitude}
       color="success"
     />
   );

@@ -8,7 +8,7 @@ import { Text } from '../Text';
 import { ReportMap } from './ReportMap';
 import { WorkoutIllustration } from './WorkoutIllustration';
 
-const PANEL_PADDING = 20;
+const SECTION_GAP = 20;
 const MAP_HEIGHT_RATIO = 0.42;
 const ILLUSTRATION_HEIGHT_RATIO = 0.34;
 
@@ -43,7 +43,7 @@ export function ReportLayout({
     useWindowDimensions().height * (hasPath ? MAP_HEIGHT_RATIO : ILLUSTRATION_HEIGHT_RATIO);
   const barHeight = insets.top + TOUCH_TARGET + 2 * spacing.xs;
   const hiddenOffset = pictureHeight - radii.xl - barHeight;
-  const surface = { backgroundColor: colors.surface };
+  const surface = { backgroundColor: colors.surface, borderColor: colors.border };
 
   return (
     <View style={[styles.screen, surface]}>
@@ -51,7 +51,7 @@ export function ReportLayout({
         style={[
           styles.bar,
           { height: barHeight, paddingTop: insets.top },
-          isPictureHidden && [surface, shadows.card],
+          isPictureHidden && [surface, styles.solidBar],
         ]}
       >
         <View style={styles.barSide}>{topLeft}</View>
@@ -111,14 +111,21 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
   },
+  solidBar: { ...shadows.card, borderBottomWidth: StyleSheet.hairlineWidth },
   barSide: { minWidth: TOUCH_TARGET },
   barTitle: { flexShrink: 1 },
   picture: { marginBottom: -radii.xl, overflow: 'hidden' },
   panel: {
-    gap: PANEL_PADDING,
-    padding: PANEL_PADDING,
+    gap: SECTION_GAP,
+    paddingHorizontal: spacing.md,
+    paddingTop: SECTION_GAP,
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,
   },
-  footer: { gap: spacing.xxs, paddingHorizontal: PANEL_PADDING, paddingTop: spacing.sm },
+  footer: {
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
 });

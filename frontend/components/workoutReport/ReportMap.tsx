@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,17 +15,13 @@ export function ReportMap({ path }: { path: Coordinate[][] }) {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const [isExpanded, setIsExpanded] = useState(false);
+  const padding = useMemo(() => ({ ...insets, bottom: radii.xl }), [insets]);
   const mapStyle = [styles.fill, { backgroundColor: colors.mapBackground }];
   const handleClose = () => setIsExpanded(false);
 
   return (
     <View style={mapStyle}>
-      <MapView
-        camera="fit"
-        path={path}
-        padding={{ ...insets, bottom: radii.xl }}
-        isInteractive={false}
-      />
+      <MapView camera="fit" path={path} padding={padding} isInteractive={false} />
       <View style={styles.expandButton}>
         <IconButton icon="expand-outline" label="Open map" onPress={() => setIsExpanded(true)} />
       </View>

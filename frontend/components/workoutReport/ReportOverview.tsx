@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useProfile } from '../../contexts/ProfileContext';
 import { formatStartTime } from '../../domain/calendar';
@@ -13,9 +13,14 @@ import { Metric } from '../Metric';
 import { MetricGrid } from '../MetricGrid';
 import { Text } from '../Text';
 
-/** Four or five glasses are drawn smaller, so that they fit beside the number. */
-const GLASS_HEIGHT = 60;
-const SMALL_GLASS_HEIGHT = 38;
+const MAX_GLASS_HEIGHT = 56;
+/** A glass with the gap after it. */
+const GLASS_ASPECT_RATIO = 0.76;
+/** The width of the panel's padding and the number of beers. */
+const RESERVED_WIDTH = 216;
+const MAX_GLASS_COUNT = 5;
+/** One glass with a multiplier takes the width of this many glasses. */
+const MULTIPLIER_GLASS_COUNT = 3;
 
 interface ReportOverviewProps {
   workout: Workout;
@@ -27,6 +32,7 @@ export function ReportOverview({ workout, shouldPour }: ReportOverviewProps) {
   const { units } = useProfile();
   const { today } = useCalendar();
   const { permission } = useHealthPermission();
+  const { width } = useWindowDimensions();
   const beers = workout.beersEarned;
   const figures = listWorkoutFigures(
     permission === 'denied' ? { ...workout, avgHr: null, maxHr: null } : workout,
@@ -46,7 +52,7 @@ export function ReportOverview({ workout, shouldPour }: ReportOverviewProps) {
           <View style={styles.glasses}>
             <BeerGlassRow
               beers={beers}
-              height={beers > 3 && beers <= 5 ? SMALL_GLASS_HEIGHT : GLASS_HEIGHT}
+              height={calculateGlassHeight(beers, width)}
               shouldPour={shouldPour}
             />
           </View>
@@ -69,8 +75,16 @@ export function ReportOverview({ workout, shouldPour }: ReportOverviewProps) {
   );
 }
 
+/** The glasses shrink to fit beside the number. */
+function calculateGlassHeight(beers: number, windowWidth: number): number {
+  const glassCount =
+    beers > MAX_GLASS_COUNT ? MULTIPLIER_GLASS_COUNT : Math.max(1, Math.ceil(beers));
+  const glassWidth = (windowWidth - RESERVED_WIDTH) / glassCount;
+  return Math.min(MAX_GLASS_HEIGHT, Math.floor(glassWidth / GLASS_ASPECT_RATIO));
+}
+
 const styles = StyleSheet.create({
-  overview: { gap: spacing.sm },
+  overview: { gap: spacing.md },
   beers: {
     flexDirection: 'row',
     flexWrap: 'wrap',

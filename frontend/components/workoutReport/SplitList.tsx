@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: 2 },
   barTrack: { flex: 1 },
   bar: { height: 12, borderRadius: radii.pill },
-  slowerBar: { opacity: 0.3 },
+  slowerBar: { opacity: 0.4 },
 });

@@ -43,7 +43,7 @@ test('run summary', async ({ page, phone, account, captureScene }) => {
     favouriteBeer: { ...HOUSE_LAGER, name: 'House Lager', kcalPerServing: 150 },
   });
   await phone.controls.health.setPermission('granted');
-  await phone.controls.health.wearWatch(START_TIME_MS);
+  await phone.controls.health.setWatchWorn(true);
   await phone.signIn(account);
   await startRun(phone);
   for (const speedKmh of [10, 10.8, 10.1, 11.4, 10.2, 10.5]) {
@@ -227,6 +227,11 @@ test('progress without workouts', async ({ page, phone, account, captureScene })
   await page.getByRole('button', { name: /Earned this week/ }).click();
   await expect(page.getByText('still downloading')).toBeVisible();
   await captureScene('progress-loading');
+
+  await phone.controls.network.setValue(false);
+  await expect(page.getByText('You’re offline')).toBeVisible();
+  await captureScene('progress-offline');
+  await phone.controls.network.setValue(true);
 
   await page.unrouteAll();
   await phone.relaunch();

@@ -71,7 +71,7 @@ export function TotalsChart({
           </Text>
         </View>
         <BarChart
-          label={`${measure.label} by ${period}`}
+          label={`${measure.chartTitle} by ${period}`}
           bars={buckets.map((item) => ({ ...item, value: measure.getValue(item) }))}
           formatTick={measure.formatTick}
           selectedIndex={selectedIndex}

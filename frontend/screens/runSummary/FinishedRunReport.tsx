@@ -5,9 +5,10 @@ import { ReportActions } from '../../components/workoutReport/ReportActions';
 import { ReportLayout } from '../../components/workoutReport/ReportLayout';
 import { ReportOverview } from '../../components/workoutReport/ReportOverview';
 import { TrackAnalysis } from '../../components/workoutReport/TrackAnalysis';
-import { formatWorkoutTitle } from '../../domain/format';
+import { useProfile } from '../../contexts/ProfileContext';
+import { formatShortDistance, formatWorkoutTitle } from '../../domain/format';
 import { getActiveIntervals } from '../../domain/heartRate';
-import { isRunTooShort } from '../../domain/runWorkout';
+import { isRunTooShort, MIN_RUN_DISTANCE_M } from '../../domain/runWorkout';
 import type { FinishedRun } from '../../hooks/useFinishedRun';
 import { useHeartRateSummary } from '../../hooks/useHeartRateSummary';
 import { useMapPath } from '../../hooks/useMapPath';
@@ -18,6 +19,7 @@ import { useSummaryCommands } from './useSummaryCommands';
 
 export function FinishedRunReport({ run }: { run: FinishedRun }) {
   const { workout, points } = run;
+  const { units } = useProfile();
   const commands = useSummaryCommands();
   const path = useMapPath(points, workout.previewPolylines);
   const intervals = useMemo(() => getActiveIntervals(workout, points), [workout, points]);
@@ -34,7 +36,7 @@ export function FinishedRunReport({ run }: { run: FinishedRun }) {
       <TrimOffer run={run} commands={commands} />
       {isTooShort && (
         <Notice icon="timer-outline">
-          This run is too short to save. A run counts from one minute and 50 metres.
+          {`This run is too short to save. It needs at least a minute and ${formatShortDistance(MIN_RUN_DISTANCE_M, units)}.`}
         </Notice>
       )}
       <ReportOverview workout={{ ...workout, ...heartRate }} shouldPour />
