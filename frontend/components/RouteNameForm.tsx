@@ -36,7 +36,7 @@ export function RouteNameForm({
         control={form.control}
         name="name"
         label="Route name"
-        placeholder="River loop"
+        placeholder="For example, Park loop"
         autoFocus
         selectTextOnFocus
         returnKeyType="done"

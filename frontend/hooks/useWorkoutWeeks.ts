@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { groupByWeek } from '../domain/workoutWeeks';
 import type { WorkoutFilter } from '../services/database/workouts';
@@ -14,8 +14,16 @@ const MAX_WITHHELD_WORKOUT_COUNT = 20;
  */
 export function useWorkoutWeeks(filter: WorkoutFilter) {
   const { firstWeekday } = useCalendar();
-  const { data, hasNextPage, isFetching, isPending, isError, fetchNextPage, refetch } =
-    useWorkouts(filter);
+  const {
+    data,
+    dataUpdatedAt,
+    hasNextPage,
+    isFetching,
+    isPending,
+    isError,
+    fetchNextPage,
+    refetch,
+  } = useWorkouts(filter);
 
   const { weeks, withheldCount } = useMemo(() => {
     const loadedWeeks = groupByWeek(data ?? [], firstWeekday);
@@ -23,24 +31,21 @@ export function useWorkoutWeeks(filter: WorkoutFilter) {
     return { weeks: loadedWeeks, withheldCount: partialWeek?.workouts.length ?? 0 };
   }, [data, firstWeekday, hasNextPage]);
 
-  const shouldLoadMore = withheldCount > MAX_WITHHELD_WORKOUT_COUNT && !isFetching && !isError;
+  // A refresh after a write cancels a page in progress, and the list reports its end only once.
+  // The request is therefore kept as state until it is met.
+  const [requestedCount, setRequestedCount] = useState(0);
+  const loadedCount = data?.length ?? 0;
+  const needsPage = loadedCount < requestedCount || withheldCount > MAX_WITHHELD_WORKOUT_COUNT;
+  const shouldFetchPage = needsPage && hasNextPage && !isFetching && !isError;
   useEffect(() => {
-    if (shouldLoadMore) void fetchNextPage();
-  }, [shouldLoadMore, withheldCount, fetchNextPage]);
-
-  async function loadNextPage() {
-    // Fetching a page cancels a refresh in progress, which would leave stale rows on screen.
-    if (isFetching) await refetch({ cancelRefetch: false });
-    await fetchNextPage();
-  }
+    if (shouldFetchPage) void fetchNextPage({ cancelRefetch: false });
+  }, [shouldFetchPage, dataUpdatedAt, fetchNextPage]);
 
   return {
     weeks,
     isLoading: isPending || (weeks.length === 0 && hasNextPage),
     isError,
-    loadMore: () => {
-      if (hasNextPage) void loadNextPage();
-    },
+    loadMore: () => setRequestedCount(loadedCount + 1),
     reload: () => void refetch(),
   };
 }

@@ -15,6 +15,13 @@ import type { RootScreenProps } from '../navigation/types';
 import { spacing } from '../theme';
 import { FileResultCard } from './importGpx/FileResultCard';
 
+/** Files that need the runner's attention come first, so that a long list cannot hide them. */
+const RESULT_RANKS = { refused: 0, route: 1, imported: 2, duplicate: 3 };
+
+function sortResults(results: GpxFileResult[]): GpxFileResult[] {
+  return [...results].sort((a, b) => RESULT_RANKS[a.outcome.kind] - RESULT_RANKS[b.outcome.kind]);
+}
+
 function ProgressCard({ progress }: { progress: ImportProgress }) {
   const { fileName, fileIndex, fileCount, fraction } = progress;
   const title = fileCount === 1 ? 'Importing…' : `Importing ${fileIndex + 1} of ${fileCount}…`;
@@ -80,7 +87,7 @@ export function ImportGpxScreen({ navigation }: RootScreenProps<'ImportGpx'>) {
         />
       )}
       <ImportTotals results={results} />
-      {results.map((result) => (
+      {sortResults(results).map((result) => (
         <FileResultCard key={result.id} result={result} />
       ))}
     </Screen>

@@ -48,7 +48,7 @@ export function RoutesScreen({ navigation }: TabScreenProps<'Routes'>) {
           <EmptyState
             icon="map-outline"
             title="No routes yet"
-            message="Finish a run and tap “Save route” on its summary to follow it again. You can also save one from a past run, or import a GPX file."
+            message="Tap “Save route” on a run’s summary to follow it again, or import a route from a GPX file."
             actionLabel="Start run"
             onAction={() => startRun()}
           />

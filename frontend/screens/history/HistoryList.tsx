@@ -51,7 +51,7 @@ function EmptyHistory({ filter }: { filter: WorkoutFilter }) {
   return (
     <EmptyState
       title={filter === 'runs' ? 'No runs yet' : 'No workouts yet'}
-      message="Head out for a run and see what it’s worth."
+      message="See what your first run is worth."
       actionLabel="Start run"
       onAction={() => startRun()}
     />
