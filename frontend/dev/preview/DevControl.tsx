@@ -57,9 +57,11 @@ const styles = StyleSheet.create({
   mail: {
     position: 'absolute',
     top: spacing.sm,
-    alignSelf: 'center',
+    left: spacing.md,
+    right: spacing.md,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

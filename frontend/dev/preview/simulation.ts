@@ -7,6 +7,10 @@ import {
 } from '../standIns/persistentState';
 
 const TICK_INTERVAL_MS = 200;
+/** On a slow computer the clock gains less than asked, so that the backlog of fixes stays bounded. */
+const MAX_ACCELERATED_TICK_MS = 2 * TICK_INTERVAL_MS;
+/** A longer batch would look to the app like a gap in the signal. */
+const BATCH_SIZE = 6;
 
 const INITIAL_SETTINGS = {
   /** Applies only while a run is tracked, so that an idle preview keeps to today's date. */
@@ -30,7 +34,8 @@ export function startSimulation(
     const { timeFactor, speedKmh, clockOffsetMs } = settings.get();
     const nowMs = Date.now();
     if (isTracking) {
-      settings.update({ clockOffsetMs: clockOffsetMs + (timeFactor - 1) * (nowMs - lastTickMs) });
+      const elapsedMs = Math.min(nowMs - lastTickMs, MAX_ACCELERATED_TICK_MS);
+      settings.update({ clockOffsetMs: clockOffsetMs + (timeFactor - 1) * elapsedMs });
     }
     lastTickMs = nowMs;
     const lagMs = nowMs + settings.get().clockOffsetMs - clock.getNowMs();
@@ -38,6 +43,7 @@ export function startSimulation(
       await location.run({
         durationSec: Math.floor(lagMs / 1000),
         speedKmh: isTracking ? speedKmh : 0,
+        batchSize: BATCH_SIZE,
       });
     } finally {
       setTimeout(runTick, TICK_INTERVAL_MS);

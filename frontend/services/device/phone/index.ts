@@ -2,6 +2,7 @@
 import type { DeviceServices } from '..';
 import { phoneDatabase } from './database';
 import { DateTimePicker } from './DateTimePicker';
+import { fetchWholeResponse } from './fetch';
 import { phoneFilePicker } from './filePicker';
 import { phoneHealth } from './health';
 import { createPhoneLocation } from './location';
@@ -23,7 +24,7 @@ export function createPhoneServices({ apiUrl, mapboxToken }: PhoneSettings): Dev
   }
   return {
     apiUrl: apiUrl.replace(/\/+$/, ''),
-    fetch: (request) => fetch(request),
+    fetch: fetchWholeResponse,
     clock: { getNowMs: () => Date.now() },
     isOnline: createOnlineSignal(),
     isForeground: createForegroundSignal(),
