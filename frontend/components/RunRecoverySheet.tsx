@@ -34,7 +34,7 @@ export function RunRecoverySheet() {
     <Sheet
       isVisible={isRecovered}
       title="Resume or finish?"
-      message="Hopmile closed during your run. It’s all saved, and the time away doesn’t count."
+      message="Hopmile closed during your run. Nothing is lost, and the time away doesn’t count."
     >
       <RecoveryChoice />
     </Sheet>

@@ -4,6 +4,8 @@ import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-lib
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import { App } from '../App';
+import type { StandInControls } from '../dev/standIns';
+import type { LocationPermission } from '../services/device/location';
 import { buildRoute } from '../test/records';
 import { renderApp } from '../test/renderApp';
 
@@ -37,6 +39,15 @@ async function startRun(options?: RenderOptions) {
   return app;
 }
 
+async function changePermissionInSettings(
+  controls: StandInControls,
+  permission: LocationPermission,
+) {
+  await act(async () => controls.foreground.setValue(false));
+  controls.location.setPermission(permission);
+  await act(async () => controls.foreground.setValue(true));
+}
+
 describe('Run setup', () => {
   it('offers only Start anyway while the accuracy is worse than 30 m', async () => {
     await openRunSetup({ prepare: ({ controls }) => controls.location.setAccuracy(31) });
@@ -61,7 +72,7 @@ describe('Run setup', () => {
 
   it('asks for the permission on a phone that has not been asked', async () => {
     const { controls } = await renderApp();
-    controls.location.setPermission('undetermined');
+    await changePermissionInSettings(controls, 'undetermined');
     await pressButton('Start run');
     await pressButton('Allow location');
     await pressButton('Allow always');
@@ -73,9 +84,7 @@ describe('Run setup', () => {
       prepare: (phone) => phone.controls.location.setPermission('approximate'),
     });
     await screen.findByText('Precise location is off');
-    act(() => controls.foreground.setValue(false));
-    controls.location.setPermission('always');
-    act(() => controls.foreground.setValue(true));
+    await changePermissionInSettings(controls, 'always');
     expect(await screen.findByText('Ready to run')).toBeOnTheScreen();
   });
 

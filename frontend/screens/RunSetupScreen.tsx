@@ -12,13 +12,11 @@ import { Notice } from '../components/Notice';
 import { Skeleton } from '../components/Skeleton';
 import { Text } from '../components/Text';
 import { useProfile } from '../contexts/ProfileContext';
-import { useServices } from '../contexts/ServicesContext';
 import { formatElevation } from '../domain/format';
 import type { RunGoal } from '../domain/recordingGoal';
 import { getGpsSignal, isSignalUsable } from '../domain/recordingSignal';
 import { useIsForegroundOnly } from '../hooks/useIsForegroundOnly';
 import { useLocationPermission } from '../hooks/useLocationPermission';
-import { useRouteOverlay } from '../hooks/useRouteOverlay';
 import { useRunClockValue } from '../hooks/useRunClockValue';
 import { useRunCommand } from '../hooks/useRunCommand';
 import { useWatchedFix } from '../hooks/useWatchedFix';
@@ -26,6 +24,7 @@ import type { RootScreenProps } from '../navigation/types';
 import { spacing } from '../theme';
 import { LocationPrompt } from './runSetup/LocationPrompt';
 import { RunOptionsCard } from './runSetup/RunOptionsCard';
+import { SetupMap } from './runSetup/SetupMap';
 
 export function RunSetupScreen(props: RootScreenProps<'RunSetup'>) {
   const { permission } = useLocationPermission();
@@ -44,36 +43,34 @@ export function RunSetupScreen(props: RootScreenProps<'RunSetup'>) {
 type RunSetupProps = RootScreenProps<'RunSetup'> & { hasPermission: boolean };
 
 function RunSetup({ navigation, route, hasPermission }: RunSetupProps) {
-  const { MapView } = useServices().device.map;
   const { units } = useProfile();
   const isForegroundOnly = useIsForegroundOnly();
   const [routeId, setRouteId] = useState(route.params?.routeId ?? null);
   const [goal, setGoal] = useState<RunGoal | null>(null);
-  const routePath = useRouteOverlay(routeId);
   const fix = useWatchedFix(hasPermission);
   const signal = useRunClockValue((recorder) => getGpsSignal(fix, recorder.getNowMs()));
   const { runCommand, isPending, errorMessage } = useRunCommand();
 
   const accuracyM = signal === 'searching' ? 0 : (fix?.accuracyM ?? 0);
+  // Without a positive accuracy, the coordinates are invalid.
+  const position = (fix?.accuracyM ?? 0) > 0 ? fix : null;
   const isReady = isSignalUsable(signal);
 
   function handleStart() {
-    runCommand((recorder) => recorder.start({ routeId, goal }), {
-      onSuccess: () => navigation.replace('LiveRun'),
-    });
+    runCommand(
+      async (recorder) => {
+        await recorder.start({ routeId, goal });
+        // Gives Live run a position at once. A fix from before the start adds no distance.
+        if (fix) await recorder.addFixes([fix]);
+      },
+      { onSuccess: () => navigation.replace('LiveRun') },
+    );
   }
 
   return (
     <MapPanelLayout
       panelHeightRatio={0.76}
-      renderMap={(padding) => (
-        <MapView
-          camera={routePath ? 'fit' : 'follow'}
-          padding={padding}
-          route={routePath}
-          userPosition={accuracyM > 0 ? fix : null}
-        />
-      )}
+      renderMap={(padding) => <SetupMap padding={padding} routeId={routeId} position={position} />}
       topLeft={<IconButton icon="close" label="Close" onPress={navigation.goBack} />}
       footer={
         <>

@@ -10,6 +10,7 @@ import Animated, {
 
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { logFailure } from '../../services/logFailure';
 import { radii, spacing, useTheme } from '../../theme';
 
 const HOLD_DURATION_MS = 1000;
@@ -32,7 +33,7 @@ export function HoldToFinishButton({ isPrimary, onFinish }: HoldToFinishButtonPr
   const contentColor = isPrimary ? 'onPrimary' : 'text';
 
   function handleFinish() {
-    void notificationAsync(NotificationFeedbackType.Success);
+    notificationAsync(NotificationFeedbackType.Success).catch(logFailure('Finish haptic'));
     onFinish();
   }
 
@@ -78,13 +79,12 @@ export function HoldToFinishButton({ isPrimary, onFinish }: HoldToFinishButtonPr
 
 const styles = StyleSheet.create({
   button: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
     minHeight: 64,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.lg,
     overflow: 'hidden',
   },

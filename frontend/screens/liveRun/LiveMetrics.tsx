@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Metric } from '../../components/Metric';
 import { MetricGrid } from '../../components/MetricGrid';
@@ -12,46 +12,53 @@ import {
 import { useLiveHeartRate } from '../../hooks/useLiveHeartRate';
 import { useRecorderState } from '../../hooks/useRecorderState';
 import { useRunClockValue } from '../../hooks/useRunClockValue';
-import type { LiveRun } from '../../services/recording/liveTrack';
 import { spacing } from '../../theme';
+
+/** The screen width that one character of the distance and the time needs at full size. */
+const WIDTH_PER_CHARACTER = 32;
 
 export function LiveMetrics() {
   const { units } = useProfile();
+  const { width } = useWindowDimensions();
   const liveRun = useRecorderState((state) => state.liveRun);
   const elapsedSec = useRunClockValue((recorder) => recorder.getElapsedSec());
   const heartRateBpm = useLiveHeartRate();
   if (!liveRun) return null;
 
-  const { distanceM, calories } = liveRun.totals;
+  const { distanceM, calories, recentSpeedKmh } = liveRun.totals;
+  const distanceText = formatDistanceValue(distanceM, units);
+  const timeText = formatDuration(elapsedSec);
+  const isCompact = (distanceText.length + timeText.length) * WIDTH_PER_CHARACTER >= width;
+  const isPaused = liveRun.pauseReason !== null;
+  const metresPerHour = liveRun.isMoving && !isPaused ? (recentSpeedKmh ?? 0) * 1000 : 0;
+  // The row holds three figures, so a heart rate leaves room for only one pace.
+  const hasHeartRate = heartRateBpm !== null;
+
   return (
     <>
       <View style={styles.headline}>
         <Metric
-          size="hero"
+          size={isCompact ? 'large' : 'hero'}
           label="Distance"
-          value={formatDistanceValue(distanceM, units)}
+          value={distanceText}
           unit={units}
         />
-        <Metric size="large" align="right" label="Time" value={formatDuration(elapsedSec)} />
+        <View style={styles.time}>
+          <Metric size="large" align="right" label="Time" value={timeText} />
+        </View>
       </View>
       <MetricGrid>
-        {liveRun.pauseReason ? (
+        {!(hasHeartRate && isPaused) && (
+          <Metric label={`Pace /${units}`} value={formatPace(metresPerHour, 3600, units)} />
+        )}
+        {(!hasHeartRate || isPaused) && (
           <Metric label={`Avg pace /${units}`} value={formatPace(distanceM, elapsedSec, units)} />
-        ) : (
-          <Metric
-            label={`Pace /${units}`}
-            value={formatPace(getMetresPerHour(liveRun), 3600, units)}
-          />
         )}
         <Metric label="kcal" value={formatInteger(calories)} />
-        {heartRateBpm !== null && <Metric label="bpm" value={formatInteger(heartRateBpm)} />}
+        {hasHeartRate && <Metric label="bpm" value={formatInteger(heartRateBpm)} />}
       </MetricGrid>
     </>
   );
-}
-
-function getMetresPerHour({ isMoving, totals }: LiveRun): number {
-  return isMoving ? (totals.recentSpeedKmh ?? 0) * 1000 : 0;
 }
 
 const styles = StyleSheet.create({
@@ -59,7 +66,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-end',
-    justifyContent: 'space-between',
     columnGap: spacing.xs,
   },
+  time: { marginLeft: 'auto' },
 });

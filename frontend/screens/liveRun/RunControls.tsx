@@ -25,21 +25,24 @@ export function RunControls({ pauseReason }: { pauseReason: PauseReason | null }
       )}
       {progress !== null && <ProgressBar value={progress} label="Measuring your run" />}
       <View style={styles.buttons}>
-        <Button
-          label={isPaused ? 'Resume' : pauseLabel}
-          icon={isPaused ? 'play' : 'pause'}
-          variant={isPaused ? 'primary' : 'secondary'}
-          size="large"
-          disabled={progress !== null}
-          onPress={() =>
-            runCommand((recorder) => (isPaused ? recorder.resume() : recorder.pause()))
-          }
-          style={styles.pauseButton}
-        />
-        <HoldToFinishButton
-          isPrimary={!isPaused}
-          onFinish={() => runCommand((recorder) => recorder.finish())}
-        />
+        <View style={styles.pauseButton}>
+          <Button
+            label={isPaused ? 'Resume' : pauseLabel}
+            icon={isPaused ? 'play' : 'pause'}
+            variant={isPaused ? 'primary' : 'secondary'}
+            size="large"
+            disabled={progress !== null}
+            onPress={() =>
+              runCommand((recorder) => (isPaused ? recorder.resume() : recorder.pause()))
+            }
+          />
+        </View>
+        <View style={styles.finishButton}>
+          <HoldToFinishButton
+            isPrimary={!isPaused}
+            onFinish={() => runCommand((recorder) => recorder.finish())}
+          />
+        </View>
       </View>
     </>
   );
@@ -48,4 +51,5 @@ export function RunControls({ pauseReason }: { pauseReason: PauseReason | null }
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: spacing.sm },
   pauseButton: { flex: 1 },
+  finishButton: { flex: 1, minWidth: 152 },
 });

@@ -8,7 +8,8 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useProfile } from '../../contexts/ProfileContext';
-import { formatGoal, type RunGoal } from '../../domain/recordingGoal';
+import { formatBeerValue, getBeerNoun } from '../../domain/format';
+import type { RunGoal } from '../../domain/recordingGoal';
 import { convertUnitToMetres } from '../../domain/units';
 import { useRunEstimates } from '../../hooks/useRunEstimates';
 import { radii, spacing, useTheme } from '../../theme';
@@ -57,8 +58,11 @@ export function GoalSheet({ isVisible, hasGoal, onChange, onClose }: GoalSheetPr
           onPress={() => setAmounts({ ...amounts, [kind]: amount - step })}
         />
         <View accessible aria-live="polite" style={styles.amount}>
-          <Text variant="numberLarge" align="center">
-            {formatGoal(goal, units)}
+          <Text variant="numberHero" align="center">
+            {kind === 'beers' ? formatBeerValue(amount) : amount}
+          </Text>
+          <Text variant="bodyStrong" align="center">
+            {kind === 'beers' ? getBeerNoun(amount) : units}
           </Text>
           <Text variant="caption" color="textMuted" align="center">
             {describeGoal(goal)}

@@ -50,7 +50,7 @@ export function RunOptionsCard({
         <OptionRow
           picture={<IconTile icon="map-outline" size={OPTION_PICTURE_SIZE} />}
           title="Choose a route"
-          subtitle="Optional: follow one you’ve saved"
+          subtitle="Follow one you’ve saved"
           trailing={CHEVRON}
           onPress={() => setOpenSheet('route')}
         />
@@ -59,7 +59,7 @@ export function RunOptionsCard({
       <OptionRow
         picture={<IconTile icon="flag-outline" size={OPTION_PICTURE_SIZE} />}
         title={goal ? `Goal: ${formatGoal(goal, units)}` : 'Set a goal'}
-        subtitle={goal ? describeGoal(goal) : 'Optional: beers or distance'}
+        subtitle={goal ? describeGoal(goal) : 'In beers or distance'}
         trailing={goal ? CHANGE_LABEL : CHEVRON}
         onPress={() => setOpenSheet('goal')}
       />
