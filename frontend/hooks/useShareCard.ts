@@ -6,16 +6,12 @@ import { captureRef } from 'react-native-view-shot';
 import { showErrorToast } from '../components/toast';
 import { useServices } from '../contexts/ServicesContext';
 import { getLocalDate } from '../domain/calendar';
-import type { Workout } from '../domain/models';
+import type { Coordinate, Workout } from '../domain/models';
 import { createCardMap, takeCardSnapshot } from '../services/share/cardMap';
 
-/** The preview polylines are on the phone even when the track is not, so this works offline. */
-export function useCardMap({ previewPolylines }: Workout, shouldHideEnds: boolean) {
+export function useCardMap(path: Coordinate[][], shouldHideEnds: boolean) {
   const { map } = useServices().device;
-  const cardMap = useMemo(
-    () => createCardMap(previewPolylines, shouldHideEnds),
-    [previewPolylines, shouldHideEnds],
-  );
+  const cardMap = useMemo(() => createCardMap(path, shouldHideEnds), [path, shouldHideEnds]);
   const snapshot = useQuery({
     queryKey: ['mapSnapshot', cardMap?.snapshotRequest],
     queryFn: cardMap ? () => takeCardSnapshot(map, cardMap.snapshotRequest) : skipToken,

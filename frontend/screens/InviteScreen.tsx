@@ -69,7 +69,7 @@ export function InviteScreen({ navigation }: RootScreenProps<'Invite'>) {
           Better with company
         </Text>
         <Text color="textMuted" align="center">
-          Show a running friend what their run is worth. Hopmile is for adults only.
+          Show your adult running friends what their run is worth.
         </Text>
       </View>
 

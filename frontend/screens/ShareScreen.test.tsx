@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import { offsetCoordinate } from '../domain/geo';
@@ -39,6 +39,21 @@ it('hands the captured PNG to the share service', async () => {
     content: Uint8Array.of(0x89, 0x50, 0x4e, 0x47),
   });
   expect(captureRef).toHaveBeenCalledWith(expect.anything(), { format: 'png', result: 'base64' });
+});
+
+it('shows the card of a finished run that is not saved yet', async () => {
+  const { account, controls } = await renderApp();
+  await act(async () => {
+    await account.recorder.start();
+    await controls.location.run({ durationSec: 720, speedKmh: 10, batchSize: 720 });
+    await account.recorder.finish();
+  });
+  await userEvent.press(await screen.findByRole('button', { name: 'Back to run' }));
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Share' }));
+
+  expect(await screen.findByRole('img', { name: /2.00 km in 12:00/ })).toBeOnTheScreen();
+  expect(screen.getByTestId('card-path')).toBeOnTheScreen();
 });
 
 it('prints the credit only while there is imagery', async () => {

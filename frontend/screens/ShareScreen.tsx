@@ -6,23 +6,31 @@ import { ErrorState } from '../components/ErrorState';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { Skeleton } from '../components/Skeleton';
+import type { TrackPoint } from '../domain/models';
 import { useFinishedRun } from '../hooks/useFinishedRun';
+import { useTrack } from '../hooks/useTrack';
 import { useWorkout } from '../hooks/useWorkouts';
 import type { RootScreenProps } from '../navigation/types';
 import { radii, spacing } from '../theme';
 import { ShareContent } from './share/ShareContent';
 
 const MAX_CARD_WIDTH = 420;
+const NO_POINTS: TrackPoint[] = [];
 
 export function ShareScreen({ navigation, route }: RootScreenProps<'Share'>) {
   const { workoutId } = route.params;
-  const finishedWorkout = useFinishedRun()?.workout;
+  const finishedRun = useFinishedRun();
+  const unsavedRun = finishedRun?.workout.id === workoutId ? finishedRun : null;
   const storedWorkout = useWorkout(workoutId);
-  const workout = finishedWorkout?.id === workoutId ? finishedWorkout : storedWorkout.data;
+  const track = useTrack(storedWorkout.data);
+  const workout = unsavedRun?.workout ?? storedWorkout.data;
+  // An incomplete track ends before the finish, so the wrong place would be hidden.
+  const points = unsavedRun?.points ?? (track.status === 'complete' ? track.points : NO_POINTS);
   const cardWidth = Math.min(useWindowDimensions().width - 2 * spacing.md, MAX_CARD_WIDTH);
   const header = <ScreenHeader title="Share" onClose={navigation.goBack} />;
 
-  if (workout) return <ShareContent header={header} workout={workout} cardWidth={cardWidth} />;
+  if (workout)
+    return <ShareContent header={header} workout={workout} points={points} cardWidth={cardWidth} />;
   return (
     <Screen header={header}>
       {storedWorkout.isPending && (

@@ -21,7 +21,7 @@ test('share', async ({ page, phone, account, captureScene }) => {
 
   await captureCard('share-run', 'Afternoon run', true);
   await page.getByRole('switch', { name: 'Hide start and finish' }).click();
-  await expect(page.getByText('Anyone can see where you started')).toBeVisible();
+  await expect(page.getByText('Anyone can see where you set off')).toBeVisible();
   await captureScene('share-whole-path');
 
   await phone.relaunch();

@@ -84,7 +84,7 @@ export function HealthImportList({ header, onImported }: HealthImportListProps) 
       {newItems.length > 0 ? (
         <>
           <Text color="textMuted">
-            {`Workouts that your watch and other apps saved to ${storeName} earn beers too.`}
+            {`From your watch and other apps, through ${storeName}. They earn beers too.`}
           </Text>
           <ListGroup title="Ready to import">
             {newItems.map((item) => (

@@ -23,6 +23,10 @@ interface HealthImportRowProps {
   selection?: { isSelected: boolean; onToggle: () => void };
 }
 
+function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00A0');
+}
+
 export function HealthImportRow({ item: { action, workout }, selection }: HealthImportRowProps) {
   const { units } = useProfile();
   const { today } = useCalendar();
@@ -42,11 +46,11 @@ export function HealthImportRow({ item: { action, workout }, selection }: Health
           {formatStartTime(workout, today)}
         </Text>
         <Text variant="caption" color="textMuted">
-          {totals.join(' · ')}
+          {totals.map(preventLineBreaks).join(' · ')}
         </Text>
         {action === 'updateCalories' && (
           <Text variant="label" color="accentText">
-            Updates your entry’s calories
+            Updates your entry
           </Text>
         )}
       </View>

@@ -11,7 +11,7 @@ export function CardText({ fontSize, style, ...props }: CardTextProps) {
   return (
     <Text
       allowFontScaling={false}
-      style={[{ fontSize, lineHeight: fontSize * 1.2 }, style]}
+      style={[{ fontSize, lineHeight: fontSize * 1.2, fontVariant: ['proportional-nums'] }, style]}
       {...props}
     />
   );

@@ -3,13 +3,14 @@ import { useRef, useState, type ReactNode } from 'react';
 import type { View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { FieldRow } from '../../components/FieldRow';
 import { ListGroup } from '../../components/ListGroup';
-import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useProfile } from '../../contexts/ProfileContext';
-import type { Workout } from '../../domain/models';
+import type { TrackPoint, Workout } from '../../domain/models';
 import { formatShareText } from '../../domain/shareText';
+import { useMapPath } from '../../hooks/useMapPath';
 import { useCardMap, useShareCard } from '../../hooks/useShareCard';
 import { useShareText } from '../../hooks/useShareText';
 import { ShareCard } from './ShareCard';
@@ -17,36 +18,44 @@ import { ShareCard } from './ShareCard';
 interface ShareContentProps {
   header: ReactNode;
   workout: Workout;
+  /** While this is empty, the card is drawn from the workout's preview polylines. */
+  points: TrackPoint[];
   cardWidth: number;
 }
 
-export function ShareContent({ header, workout, cardWidth }: ShareContentProps) {
+function getPrivacyHint(shouldHideEnds: boolean, hasVisiblePath: boolean): string {
+  if (!shouldHideEnds) return 'Anyone can see where you set off';
+  return hasVisiblePath
+    ? 'Keeps your front door off the map'
+    : 'This run stayed close to them, so the whole map is hidden';
+}
+
+export function ShareContent({ header, workout, points, cardWidth }: ShareContentProps) {
   const { units } = useProfile();
   const [shouldHideEnds, setShouldHideEnds] = useState(true);
   const cardRef = useRef<View>(null);
-  const { pathData, snapshot, isLoading } = useCardMap(workout, shouldHideEnds);
+  const path = useMapPath(points, workout.previewPolylines);
+  const { pathData, snapshot, isLoading } = useCardMap(path, shouldHideEnds);
   const shareCard = useShareCard(cardRef, workout);
   const shareText = useShareText();
-  const hasTrack = workout.previewPolylines.length > 0;
 
   return (
     <Screen
       header={header}
       footer={
-        <>
+        <FieldRow>
+          <Button
+            label="Share as text"
+            variant="secondary"
+            onPress={() => shareText.mutate(formatShareText(workout, units))}
+          />
           <Button
             label="Share card"
             icon="share-outline"
             isLoading={isLoading || shareCard.isPending}
             onPress={() => shareCard.mutate()}
           />
-          <Button
-            label="Share as text"
-            variant="text"
-            size="small"
-            onPress={() => shareText.mutate(formatShareText(workout, units))}
-          />
-        </>
+        </FieldRow>
       }
     >
       <ShareCard
@@ -57,24 +66,15 @@ export function ShareContent({ header, workout, cardWidth }: ShareContentProps) 
         snapshot={snapshot}
         width={cardWidth}
       />
-      {hasTrack && (
+      {path.length > 0 && (
         <ListGroup>
           <SwitchRow
             title="Hide start and finish"
-            subtitle={
-              shouldHideEnds
-                ? 'Keeps your front door off the map'
-                : 'Anyone can see where you started and finished'
-            }
+            subtitle={getPrivacyHint(shouldHideEnds, pathData !== null)}
             value={shouldHideEnds}
             onValueChange={setShouldHideEnds}
           />
         </ListGroup>
-      )}
-      {hasTrack && !pathData && (
-        <Notice icon="eye-off-outline">
-          This run stayed close to its start and finish, so the whole map is hidden.
-        </Notice>
       )}
     </Screen>
   );

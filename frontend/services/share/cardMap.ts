@@ -1,5 +1,5 @@
 /** The map on a share card: the path to draw, and the imagery under it. */
-import { decodePolyline } from '../../domain/polyline';
+import type { Coordinate } from '../../domain/models';
 import { hideStartAndFinish } from '../../domain/privacyZones';
 import type { MapService, MapSnapshot, MapSnapshotRequest } from '../device/map';
 import {
@@ -23,9 +23,8 @@ export interface CardMap {
 }
 
 /** Returns null when no path is left to draw. */
-export function createCardMap(polylines: string[], shouldHideEnds: boolean): CardMap | null {
-  const fullLines = polylines.map(decodePolyline);
-  const lines = shouldHideEnds ? hideStartAndFinish(fullLines) : fullLines;
+export function createCardMap(path: Coordinate[][], shouldHideEnds: boolean): CardMap | null {
+  const lines = shouldHideEnds ? hideStartAndFinish(path) : path;
   const [first, ...others] = lines.flat();
   if (!first) return null;
 

@@ -232,6 +232,13 @@ describe('reads', () => {
     ]);
   });
 
+  it('leaves a session’s pauses out of its duration', async () => {
+    const pause = { ...TIMES, startTime: '2027-01-12T18:25:00Z', segmentType: 39 };
+    addRecord('watch', 'ExerciseSession', { exerciseType: 56, segments: [pause] });
+
+    expect(await healthConnect.readWorkouts(RUN_COPY)).toMatchObject([{ durationSec: 1500 }]);
+  });
+
   it('reads neither our own sessions nor other sports', async () => {
     addRecord(OWN_PACKAGE, 'ExerciseSession', { exerciseType: 56 });
     addRecord('watch', 'ExerciseSession', { exerciseType: 8 });

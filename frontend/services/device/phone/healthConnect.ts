@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import {
   deleteRecordsByUuids,
+  ExerciseSegmentType,
   ExerciseType,
   getGrantedPermissions,
   getSdkStatus,
@@ -118,6 +119,9 @@ function sumRecords(records: AmountRecord[], range: TimeRange, dataOrigin: strin
 /** A session carries no totals: they are separate records from the same app. */
 async function readSession(session: RecordResult<'ExerciseSession'>, type: WorkoutType) {
   const range = parseTimeRange(session);
+  const pausedMs = (session.segments ?? [])
+    .filter(({ segmentType }) => segmentType === ExerciseSegmentType.PAUSE)
+    .reduce((sum, segment) => sum + calculateOverlapMs(parseTimeRange(segment), range), 0);
   const dataOrigin = session.metadata?.dataOrigin;
   const readEnergy = async (recordType: EnergyType) =>
     sumRecords(await readOtherApps(recordType, range), range, dataOrigin);
@@ -125,7 +129,7 @@ async function readSession(session: RecordResult<'ExerciseSession'>, type: Worko
     ...range,
     id: session.metadata?.id ?? session.startTime,
     type,
-    durationSec: Math.round((range.endMs - range.startMs) / 1000),
+    durationSec: Math.round((range.endMs - range.startMs - pausedMs) / 1000),
     distanceM: sumRecords(await readOtherApps('Distance', range), range, dataOrigin),
     calories:
       (await readEnergy('ActiveCaloriesBurned')) ?? (await readEnergy('TotalCaloriesBurned')),
@@ -191,7 +195,7 @@ async function deleteRecord(recordType: WriteType, workoutId: string): Promise<v
   }
 }
 
-/** Every method but the first two needs the client that `getPermission` initialises. */
+/** Reads and writes use the client that `getPermission` initialises, so it must be called first. */
 export const healthConnect: HealthService = {
   storeName: 'Health Connect',
   getPermission,
