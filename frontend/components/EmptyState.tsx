@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme';
+import { radii, spacing, useTheme } from '../theme';
 import { BeerGlass } from './BeerGlass';
 import { Button } from './Button';
-import type { IconName } from './Icon';
-import { IconTile } from './IconTile';
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -17,11 +16,23 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, actionLabel, onAction }: EmptyStateProps) {
+  const { colors } = useTheme();
   return (
     <View style={styles.container}>
-      {icon ? <IconTile icon={icon} size={72} /> : <BeerGlass fill={0} height={88} />}
+      <View
+        style={[
+          styles.badge,
+          { backgroundColor: colors.primarySoft, borderColor: colors.surfaceMuted },
+        ]}
+      >
+        {icon ? (
+          <Icon name={icon} size={44} color="accentText" />
+        ) : (
+          <BeerGlass fill={0} height={56} />
+        )}
+      </View>
       <View style={styles.texts}>
-        <Text variant="heading" align="center">
+        <Text variant="title" align="center">
           {title}
         </Text>
         {message && (
@@ -45,6 +56,14 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.md,
   },
-  texts: { gap: spacing.xxs, maxWidth: 300 },
+  badge: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 124,
+    height: 124,
+    borderRadius: radii.pill,
+    borderWidth: 12,
+  },
+  texts: { gap: spacing.xs, maxWidth: 320 },
   action: { minWidth: 180, paddingHorizontal: spacing.lg },
 });
