@@ -52,7 +52,8 @@ function parseRow(row: string[], columns: string[], lineNumber: number) {
     throw new Error(`line ${lineNumber}: expected ${columns.length} fields, got ${row.length}`);
   }
   // A spreadsheet's 1.73573E+12 has lost the digits that tell the rows apart.
-  if (/e/i.test(getText('timestamp_ms'))) {
+  // Ten digits are epoch seconds.
+  if (/e|^\d{10}([.,]|$)/i.test(getText('timestamp_ms'))) {
     throw createError('timestamp_ms', 'epoch milliseconds in plain digits');
   }
   const fix: LocationFix = {

@@ -29,6 +29,7 @@ test.each([
   [`${HEADER}\n1000,north,0,5,,0`, 'line 2: lat must be a number, got "north"'],
   [`${HEADER}\n1000,95,0,5,,0`, 'line 2: lat must be within ±90'],
   [`${HEADER}\n1.7E+12,51,0,5,,0`, 'line 2: timestamp_ms must be epoch milliseconds'],
+  [`${HEADER}\n1735725600,51,0,5,,0`, 'line 2: timestamp_ms must be epoch milliseconds'],
   [`${HEADER}\n1000,51,5,0,1,5,,0`, 'line 2: expected 6 fields, got 8'],
 ])('names the cause in %j', async (text, expectedMessage) => {
   await expect(replayCsv(text)).rejects.toThrow(expectedMessage);

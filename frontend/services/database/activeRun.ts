@@ -20,15 +20,13 @@ export async function deleteActiveRun(sql: Sql): Promise<void> {
   await sql.run('DELETE FROM run_fixes');
 }
 
-/** Skips a fix whose timestamp is already stored. */
+/** One statement, so `fixes` must be short. Skips a fix whose timestamp is already stored. */
 export async function insertFixes(sql: Sql, fixes: readonly LocationFix[]): Promise<void> {
-  for (const { timestampMs, lat, lon, accuracyM, altitudeM } of fixes) {
-    await sql.run(
-      `INSERT OR IGNORE INTO run_fixes (timestamp_ms, lat, lon, accuracy_m, altitude_m)
-       VALUES (?, ?, ?, ?, ?)`,
-      [timestampMs, lat, lon, accuracyM, altitudeM],
-    );
-  }
+  await sql.run(
+    `INSERT OR IGNORE INTO run_fixes (timestamp_ms, lat, lon, accuracy_m, altitude_m)
+     VALUES ${fixes.map(() => '(?, ?, ?, ?, ?)').join(', ')}`,
+    fixes.flatMap((fix) => [fix.timestampMs, fix.lat, fix.lon, fix.accuracyM, fix.altitudeM]),
+  );
 }
 
 export async function countFixes(sql: Sql): Promise<number> {

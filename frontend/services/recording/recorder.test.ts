@@ -89,6 +89,14 @@ describe('receiving fixes', () => {
     expectWithin(workout.distanceM, 1800);
   });
 
+  it('records fixes from a satellite clock that is an hour ahead of the phone', async () => {
+    const { recorder, controls, finishRun } = await launchAndStartRun();
+    const startMs = controls.clock.getNowMs() + 3_600_000;
+    controls.clock.advance(100_000);
+    await recorder.addFixes(createFixes({ durationSec: 100, startMs }));
+    expect((await finishRun()).workout).toMatchObject({ durationSec: 100, distanceM: 300 });
+  });
+
   it('stores fractional timestamps, which iOS reports', async () => {
     const { recorder, controls, database } = await launchAndStartRun();
     await recorder.addFixes(

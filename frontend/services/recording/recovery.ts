@@ -36,10 +36,11 @@ export async function recoverRun(
   const interruptedRun = pauseRun(storedRun, lastAliveMs, 'interrupted');
   const profile = await database.read(getProfile);
   const shouldContinue =
-    !device.isForeground.getValue() &&
     clock.getNowMs() - lastAliveMs <= MAX_RELAUNCH_GAP_MS &&
     profile !== null &&
-    allowsBackgroundRecording(await device.location.getPermission(), profile);
+    allowsBackgroundRecording(await device.location.getPermission(), profile) &&
+    // Read after the last await, so that the recorder sees every later change.
+    !device.isForeground.getValue();
   return {
     run: shouldContinue ? resumeRun(interruptedRun, clock.getNowMs()) : interruptedRun,
     clock,

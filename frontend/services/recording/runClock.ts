@@ -23,13 +23,14 @@ export function createRunClock(wallClock: Clock, notBeforeMs = 0): RunClock {
 
   function convertFixes(fixes: readonly LocationFix[]) {
     const nowMs = getNowMs();
-    return fixes.map((fix) => {
-      // A fix that the offset would move into the future was stamped before the clock changed,
-      // or by the satellites' clock.
-      const shiftedMs = fix.timestampMs + offsetMs;
-      const timestampMs = shiftedMs <= nowMs + MAX_FIX_LEAD_MS ? shiftedMs : fix.timestampMs;
-      return { ...fix, timestampMs: Math.round(timestampMs) };
-    });
+    const isInFuture = (timestampMs: number) => timestampMs > nowMs + MAX_FIX_LEAD_MS;
+    // A fix that the offset would move into the future was stamped before the clock changed.
+    const shiftTimestamp = ({ timestampMs }: LocationFix) =>
+      isInFuture(timestampMs + offsetMs) ? timestampMs : timestampMs + offsetMs;
+    // A batch that is still in the future carries satellite time, and the phone's clock is slow.
+    const latestFixMs = fixes.reduce((maxMs, fix) => Math.max(maxMs, shiftTimestamp(fix)), nowMs);
+    const leadMs = isInFuture(latestFixMs) ? latestFixMs - nowMs : 0;
+    return fixes.map((fix) => ({ ...fix, timestampMs: Math.round(shiftTimestamp(fix) - leadMs) }));
   }
 
   return { getNowMs, convertFixes };
