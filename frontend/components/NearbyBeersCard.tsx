@@ -34,7 +34,6 @@ export function NearbyBeersCard() {
     if (!hasVenues) {
       const { icon, title, message, actionLabel, onAction } = describeMissingVenues(
         state.status,
-        units,
         actions,
       );
       return (

@@ -1,6 +1,3 @@
-import { formatShortDistance } from '../domain/format';
-import type { DistanceUnit } from '../domain/models';
-import { VENUE_RADIUS_M } from '../domain/venues';
 import type { NearbyVenuesActions, NearbyVenuesState } from '../hooks/useNearbyVenues';
 import type { IconName } from './Icon';
 
@@ -15,7 +12,6 @@ interface MissingVenuesDescription {
 /** What Home and Beers nearby say when there is no venue to list. */
 export function describeMissingVenues(
   status: Exclude<NearbyVenuesState['status'], 'loading'>,
-  units: DistanceUnit,
   actions: NearbyVenuesActions,
 ): MissingVenuesDescription {
   const retry = { actionLabel: 'Try again', onAction: actions.retry };
@@ -24,7 +20,8 @@ export function describeMissingVenues(
     found: {
       icon: 'beer-outline',
       title: 'Nothing nearby yet',
-      message: `No beers have been checked in within ${formatShortDistance(VENUE_RADIUS_M, units)} lately. Look again later, or from somewhere else.`,
+      message:
+        'No beers have been checked in around here lately. Look again later, or from somewhere else.',
     },
     undetermined: {
       icon: 'location-outline',

@@ -66,7 +66,9 @@ describe('searchBeerStyles', () => {
 
 describe('formatBeerDetails', () => {
   test('joins the brewery, the ABV and the estimate', () => {
-    expect(formatBeerDetails(HARBOUR_IPA, 355)).toBe('Acme Brewing · 6.2% · about 186 kcal');
+    expect(formatBeerDetails(HARBOUR_IPA, 355)).toBe(
+      'Acme Brewing · 6.2% · about\u00A0186\u00A0kcal',
+    );
   });
 
   test('omits unknown values', () => {

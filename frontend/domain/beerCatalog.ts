@@ -104,7 +104,11 @@ export function searchBeerStyles(query: string): ListedBeer[] {
 /** Such as "Acme Brewing · 6.2% · about 186 kcal". Without `servingMl` it omits the calories. */
 export function formatBeerDetails({ brewery, abv }: ListedBeer, servingMl?: number): string {
   const kcal = servingMl === undefined ? null : estimateBeerKcal(abv, servingMl);
-  return [brewery, abv !== null && `${abv.toFixed(1)}%`, kcal !== null && `about ${kcal} kcal`]
+  return [
+    brewery,
+    abv !== null && `${abv.toFixed(1)}%`,
+    kcal !== null && `about\u00A0${kcal}\u00A0kcal`,
+  ]
     .filter(Boolean)
     .join(' · ');
 }

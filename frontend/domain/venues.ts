@@ -4,7 +4,7 @@ import type { ListedBeer } from './beerCatalog';
 import { calculateDistanceM } from './geo';
 import type { Coordinate } from './models';
 
-export const VENUE_RADIUS_M = 5_000;
+const VENUE_RADIUS_M = 5_000;
 
 const SEARCH_MAX_MOVE_M = 1_000;
 const SEARCH_MAX_AGE_MS = 30 * 60_000;

@@ -39,11 +39,28 @@ test('a beer at a venue becomes the favourite', async ({ page, phone, account })
 test('a pin scrolls the list to its venue', async ({ page, phone, account }) => {
   await phone.signIn(account);
   await page.getByRole('tab', { name: 'Beers' }).click();
-  const row = page.getByRole('radio', { name: /The Marsh Arms/ });
+  const row = page.getByRole('radio', { name: /Barley & Bell/ });
   await expect(row).not.toBeInViewport();
 
-  await page.getByRole('button', { name: 'The Marsh Arms on the map' }).click();
+  await page.getByRole('button', { name: 'Barley & Bell on the map' }).click();
 
   await expect(row).toBeChecked();
   await expect(row).toBeInViewport();
+});
+
+test('the beer sheet moves up when its space shrinks, as above a keyboard', async ({
+  page,
+  phone,
+  account,
+}) => {
+  await phone.signIn(account);
+  await page.getByRole('tab', { name: 'Beers' }).click();
+  await page.getByRole('button', { name: /^Harbour IPA/ }).click();
+  await expect(page.getByRole('button', { name: 'Open in Maps' })).toBeInViewport();
+
+  await page.setViewportSize({ width: 390, height: 420 });
+
+  await expect(page.getByLabel('Calories per serving')).toBeInViewport({ ratio: 1 });
+  await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 195, y: 10 } });
+  await expect(page.getByLabel('Calories per serving')).toBeHidden();
 });

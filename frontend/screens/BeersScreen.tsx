@@ -2,13 +2,11 @@ import { describeMissingVenues } from '../components/describeMissingVenues';
 import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/Screen';
 import { TabHeader } from '../components/TabHeader';
-import { useProfile } from '../contexts/ProfileContext';
 import { useNearbyVenues } from '../hooks/useNearbyVenues';
 import type { TabScreenProps } from '../navigation/types';
 import { VenueBrowser } from './beers/VenueBrowser';
 
 export function BeersScreen({ navigation, route }: TabScreenProps<'Beers'>) {
-  const { units } = useProfile();
   const { state, actions } = useNearbyVenues();
 
   if (state.status === 'loading' || (state.status === 'found' && state.venues.length > 0)) {
@@ -23,7 +21,7 @@ export function BeersScreen({ navigation, route }: TabScreenProps<'Beers'>) {
 
   return (
     <Screen isInTabs header={<TabHeader title="Beers nearby" />}>
-      <EmptyState {...describeMissingVenues(state.status, units, actions)} />
+      <EmptyState {...describeMissingVenues(state.status, actions)} />
     </Screen>
   );
 }

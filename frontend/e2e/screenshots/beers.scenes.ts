@@ -99,13 +99,13 @@ test('beers without location or connection', async ({ page, phone, account, capt
     await openBeersTab(page);
     await captureScene(`beers-${name}`);
   }
-  await phone.controls.location.setPermission('undetermined');
+  await phone.controls.location.setPermission('denied');
   await phone.signIn(account);
   await page.getByText('Beers near me').waitFor();
-  await captureRelaunch('location-unasked', 'Find good beer close by');
-
-  await phone.controls.location.setPermission('denied');
   await captureRelaunch('denied', 'Location access is off');
+
+  await phone.controls.location.setPermission('undetermined');
+  await captureRelaunch('location-unasked', 'Find good beer close by');
 
   await phone.controls.location.setPermission('always');
   await phone.controls.location.setHasSignal(false);
@@ -122,7 +122,7 @@ test('beer picker', async ({ page, phone, account, captureScene }) => {
   await captureScene('beer-picker', { includeSmall: true });
 
   await page.getByLabel('Search beers').fill('ipa');
-  await page.getByText('Second Wind IPA').waitFor();
+  await page.getByRole('button', { name: /^Second Wind IPA/ }).waitFor();
   await captureScene('beer-picker-results');
   await page.getByText('Cooldown IPA').click();
   await captureScene('beer-picker-low-alcohol', { includeSmall: true });

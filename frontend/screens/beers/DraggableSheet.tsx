@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -50,6 +50,10 @@ function Handle() {
 export function DraggableSheet({ label, onClose, children }: DraggableSheetProps) {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
+  const [containerHeight, setContainerHeight] = useState<number>();
+  // The library ignores a move to position 0 when its container shrinks, as it does above the
+  // keyboard. With a height limit instead of `topInset`, the highest position is never 0.
+  const maxHeight = containerHeight && containerHeight - insets.top - spacing.xs;
   const handleDismiss = () => sheetRef.current?.close();
 
   return (
@@ -65,14 +69,18 @@ export function DraggableSheet({ label, onClose, children }: DraggableSheetProps
         keyboardVerticalOffset={-insets.bottom}
         style={styles.fill}
       >
-        <GestureHandlerRootView onAccessibilityEscape={handleDismiss} style={styles.fill}>
+        <GestureHandlerRootView
+          onLayout={(event) => setContainerHeight(event.nativeEvent.layout.height)}
+          onAccessibilityEscape={handleDismiss}
+          style={styles.fill}
+        >
           <BottomSheet
             ref={sheetRef}
             accessible={false}
             accessibilityLabel={null}
             accessibilityRole={null}
             enablePanDownToClose
-            topInset={insets.top + spacing.xs}
+            maxDynamicContentSize={maxHeight}
             backdropComponent={Backdrop}
             backgroundComponent={Background}
             handleComponent={Handle}
