@@ -76,10 +76,16 @@ export function InviteScreen({ navigation }: RootScreenProps<'Invite'>) {
       {invite ? (
         <>
           <Card variant="highlight" style={styles.codeCard}>
-            <Text variant="label" color="textMuted">
+            <Text variant="label" color="textMuted" align="center">
               Your invite code
             </Text>
-            <Text selectable variant="numberLarge" color="accentText" style={styles.code}>
+            <Text
+              selectable
+              variant="numberLarge"
+              color="accentText"
+              align="center"
+              style={styles.code}
+            >
               {invite.code}
             </Text>
             <Text selectable variant="caption" align="center">
@@ -119,7 +125,7 @@ const styles = StyleSheet.create({
   glasses: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm, padding: spacing.sm },
   leftGlass: { transform: [{ rotate: '12deg' }] },
   rightGlass: { transform: [{ rotate: '-12deg' }] },
-  codeCard: { alignItems: 'center', gap: spacing.xxs },
+  codeCard: { gap: spacing.xxs },
   code: { letterSpacing: 3 },
   skeletons: { gap: spacing.md },
 });

@@ -16,7 +16,7 @@ test('share', async ({ page, phone, account, captureScene }) => {
   async function captureCard(name: string, title: string, includeSmall = false) {
     await openShareScreen(page, title);
     await captureScene(name, { includeSmall });
-    await shareCard(phone);
+    await shareCard(phone, name);
   }
 
   await captureCard('share-run', 'Afternoon run', true);

@@ -83,9 +83,7 @@ export function HealthImportList({ header, onImported }: HealthImportListProps) 
     >
       {newItems.length > 0 ? (
         <>
-          <Text color="textMuted">
-            {`From your watch and other apps, through ${storeName}. They earn beers too.`}
-          </Text>
+          <Text color="textMuted">{`Other apps’ workouts in ${storeName} earn beers too.`}</Text>
           <ListGroup title="Ready to import">
             {newItems.map((item) => (
               <HealthImportRow
