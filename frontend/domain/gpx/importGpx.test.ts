@@ -137,6 +137,14 @@ describe('pauses', () => {
     expect(await importWorkout(buildGpx(laps))).toEqual(await importWorkout(RUN_GPX));
   });
 
+  test('laps ten seconds apart at running speed are not pauses', async () => {
+    await expectTotals(buildGpx([FIXES, createSecondLeg(10, 30)]), 2730, 910);
+  });
+
+  test('a stop of ten seconds between segments is a pause', async () => {
+    await expectTotals(buildGpx([FIXES, createSecondLeg(10, 0)]), 2700, 900);
+  });
+
   test('the time and distance between two segments are excluded', async () => {
     await expectTotals(buildGpx([FIXES, createSecondLeg(120, 200)]), 2700, 900);
   });

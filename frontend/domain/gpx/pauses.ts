@@ -8,9 +8,11 @@ import { MAX_SPEED_KMH } from '../trackFilter';
 
 const MIN_PAUSE_BETWEEN_SEGMENTS = { durationMs: 5_000, intervalCount: 2 };
 const MIN_PAUSE_WITHIN_SEGMENT = { durationMs: 60_000, intervalCount: 5 };
+/** Watches that sample irregularly leave up to this long between two laps. */
+const MAX_LAP_GAP_MS = 15_000;
 
 /** The medians over a track's steps. */
-export interface Sampling {
+interface Sampling {
   intervalMs: number;
   speedKmh: number;
 }
@@ -43,8 +45,8 @@ function isPause(from: LocationFix, to: LocationFix, isSegmentStart: boolean, sa
   if (gapMs < minimum.durationMs || gapMs <= minimum.intervalCount * sampling.intervalMs) {
     return false;
   }
-  if (isSegmentStart) return true;
-  // A gap that was crossed at running speed is a lost signal, as in a tunnel, and counts.
+  if (isSegmentStart && gapMs > MAX_LAP_GAP_MS) return true;
+  // A gap that was crossed at running speed is a lap or a lost signal, and counts.
   const speedKmh = calculateSpeedKmh(calculateDistanceM(from, to), gapMs);
   return speedKmh < sampling.speedKmh / 2 || speedKmh > MAX_SPEED_KMH;
 }
