@@ -8,6 +8,8 @@ const MAX_PACE_STEP_SEC = 600;
 const MAX_TICK_INTERVALS = 3;
 /** A stop is drawn at the edge of the chart instead of flattening the rest of the run. */
 const MAX_PACE_MEDIAN_RATIO = 1.6;
+/** Keeps the slowest pace off the axis line. */
+const SLOWEST_PACE_MARGIN_SEC = 5;
 /** Minimum ranges keep a steady pace and flat ground from being drawn as peaks. */
 const MIN_PACE_RANGE_SEC = 40;
 const MIN_ELEVATION_RANGE_M = 15;
@@ -47,7 +49,10 @@ export function createBarTicks(values: readonly number[]): number[] {
 export function createPaceTicks(pacesSec: readonly number[]): number[] {
   const fastestSec = Math.round(Math.min(...pacesSec));
   const slowestSec = Math.round(
-    Math.min(Math.max(...pacesSec), calculateMedian(pacesSec) * MAX_PACE_MEDIAN_RATIO),
+    Math.min(
+      Math.max(...pacesSec) + SLOWEST_PACE_MARGIN_SEC,
+      calculateMedian(pacesSec) * MAX_PACE_MEDIAN_RATIO,
+    ),
   );
   const marginSec = Math.max(0, MIN_PACE_RANGE_SEC - (slowestSec - fastestSec)) / 2;
   const minStepSec = (slowestSec - fastestSec + 2 * marginSec) / (MAX_TICK_INTERVALS - 1);

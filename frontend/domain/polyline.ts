@@ -17,6 +17,9 @@ const TOLERANCE_GROWTH_FACTOR = 1.5;
 const MAX_TOLERANCE_EXTENT_RATIO = 0.1;
 /** Douglas-Peucker is recursive and quadratic at worst; fixed-size chunks bound both costs. */
 const CHUNK_LENGTH = 256;
+/** A very long path is first sampled down to this size, far above what the result can show. */
+const MIN_SAMPLE_SIZE = 10_000;
+const SAMPLE_SIZE_RATIO = 10;
 const MIN_VERTICES_PER_SEGMENT = 4;
 
 /** A source point on a local plane, in metres. */
@@ -82,6 +85,7 @@ export function simplifySegments<Point extends Coordinate>(
     nonEmptySegments.map((segment) => projectPoints(segment, origin)),
     Math.max(1, Math.floor(maxVertices / MIN_VERTICES_PER_SEGMENT)),
   );
+  lines = sampleLines(lines, Math.max(MIN_SAMPLE_SIZE, maxVertices * SAMPLE_SIZE_RATIO));
   const maxToleranceM = calculateExtentM(lines) * MAX_TOLERANCE_EXTENT_RATIO;
   let toleranceM = INITIAL_TOLERANCE_M;
   while (countVertices(lines) > maxVertices && toleranceM <= maxToleranceM) {

@@ -1,16 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Workout } from '../domain/models';
+import { pressButton } from '../test/interactions';
 import { buildWorkout } from '../test/records';
 import { renderApp } from '../test/renderApp';
 
 const THIS_WEEK = { startedAtMs: Date.parse('2027-01-12T12:00Z'), beersEarned: 3 };
 const LAST_WEEK = { startedAtMs: Date.parse('2027-01-05T12:00Z'), beersEarned: 1.5 };
 const OCTOBER = { startedAtMs: Date.parse('2026-10-20T12:00Z'), beersEarned: 7 };
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openProgress(...workouts: Partial<Workout>[]) {
   await renderApp({

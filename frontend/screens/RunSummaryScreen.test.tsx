@@ -1,18 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { START_TIME_MS } from '../dev/standIns/clock';
 import { getLatestWorkout } from '../services/database/workouts';
+import { pressButton } from '../test/interactions';
 import { buildWorkout } from '../test/records';
 import { renderApp } from '../test/renderApp';
 
 const BACK_PRESS = { type: 'hardwareBackPress', timeStamp: 0 };
 
 type Phone = Awaited<ReturnType<typeof renderApp>>;
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Records 12 minutes at 10 km/h, or `durationSec`, then stands, and opens the summary. */
 async function openSummary({ account, controls }: Phone, { durationSec = 720, standSec = 0 } = {}) {

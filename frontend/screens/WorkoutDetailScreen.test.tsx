@@ -4,14 +4,11 @@ import type { TrackPoint, Workout } from '../domain/models';
 import { serializeWorkout } from '../services/api/wireFormat';
 import { getLatestWorkout } from '../services/database/workouts';
 import { createTrack } from '../test/createTrack';
+import { pressButton } from '../test/interactions';
 import { buildWorkout } from '../test/records';
 import { renderApp } from '../test/renderApp';
 
 const ROW_NAME = /Evening run|Rowing/;
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Saves and syncs a workout on this phone, then opens it from Home. */
 async function openWorkout(overrides: Partial<Workout>, points: TrackPoint[] = []) {

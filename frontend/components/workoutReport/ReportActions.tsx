@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { TrackPoint, Workout } from '../../domain/models';
-import { spacing } from '../../theme';
 import { Button } from '../Button';
+import { FieldRow } from '../FieldRow';
 import { SaveRouteSheet } from '../SaveRouteSheet';
 
 interface ReportActionsProps {
@@ -18,35 +17,30 @@ export function ReportActions({ workout, points }: ReportActionsProps) {
   const [isNamingRoute, setIsNamingRoute] = useState(false);
 
   return (
-    <View style={styles.row}>
-      {workout.pointCount > 0 && (
+    <>
+      <FieldRow>
+        {workout.pointCount > 0 && (
+          <Button
+            label="Save route"
+            icon="map-outline"
+            variant="secondary"
+            disabled={points.length === 0}
+            onPress={() => setIsNamingRoute(true)}
+          />
+        )}
         <Button
-          label="Save route"
-          icon="map-outline"
+          label="Share"
+          icon="share-outline"
           variant="secondary"
-          disabled={points.length === 0}
-          onPress={() => setIsNamingRoute(true)}
-          style={styles.button}
+          onPress={() => navigation.navigate('Share', { workoutId: workout.id })}
         />
-      )}
-      <Button
-        label="Share"
-        icon="share-outline"
-        variant="secondary"
-        onPress={() => navigation.navigate('Share', { workoutId: workout.id })}
-        style={styles.button}
-      />
+      </FieldRow>
       <SaveRouteSheet
         isVisible={isNamingRoute}
         path={points}
         distanceM={workout.distanceM ?? 0}
         onClose={() => setIsNamingRoute(false)}
       />
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
-});

@@ -9,8 +9,11 @@ const DAY_MS = 86_400_000;
 const HOUSE_LAGER = { brewery: null, servingMl: 330, abv: 4.8, externalId: null };
 
 async function scrollToText(page: Page, text: string) {
-  await page.getByText(text, { exact: true }).evaluate((element) => {
+  await page.getByText(text, { exact: true }).evaluate(async (element) => {
     element.scrollIntoView({ block: 'center' });
+    // The report re-renders on the scroll event, which must not coincide with a change of theme.
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
   });
 }
 
@@ -19,7 +22,8 @@ async function breakDatabase(page: Page, operation: 'read' | 'write') {
   await page.evaluate(async (name) => {
     const account = await window.hopmileFlowBridge.launchApp().session.restore();
     if (!account) throw new Error('no account is signed in');
-    account.database[name] = () => Promise.reject(new Error(`simulated ${name} failure`));
+    const rejectTask = () => Promise.reject(new Error(`simulated ${name} failure`));
+    Object.assign(account.database, { [name]: rejectTask });
   }, operation);
 }
 
