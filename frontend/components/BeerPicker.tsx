@@ -13,8 +13,7 @@ import { ChosenBeerCard } from './beerPicker/ChosenBeerCard';
 import { Button } from './Button';
 import { TextField } from './TextField';
 
-/** The number of styles that are suggested before anything is typed. */
-const SUGGESTED_STYLE_COUNT = 6;
+const COMMON_STYLES = searchBeerStyles('').slice(0, 6);
 
 interface BeerPickerProps {
   /** Null stands for the default beer. */
@@ -27,10 +26,10 @@ interface BeerPickerProps {
 export function BeerPicker({ value, onChange }: BeerPickerProps) {
   const [query, setQuery] = useState('');
   const [editedBeer, setEditedBeer] = useState<ListedBeer | null>(null);
+  const [suggestedStyles, setSuggestedStyles] = useState(COMMON_STYLES);
   const search = useBeerSearch(query);
-  const matchingStyles = searchBeerStyles(query);
-  const listedStyles =
-    query.trim() === '' ? matchingStyles.slice(0, SUGGESTED_STYLE_COUNT) : matchingStyles;
+  const isQueryBlank = query.trim() === '';
+  const listedStyles = isQueryBlank ? suggestedStyles : searchBeerStyles(query);
 
   function handleSelect(beer: ListedBeer) {
     Keyboard.dismiss();
@@ -39,24 +38,29 @@ export function BeerPicker({ value, onChange }: BeerPickerProps) {
 
   function handleConfirm(beer: Beer) {
     setEditedBeer(null);
+    // Without the lists the page is short, which brings the chosen beer into view.
     setQuery('');
+    setSuggestedStyles([]);
     onChange(beer);
   }
 
   return (
     <View style={styles.picker}>
-      <ChosenBeerCard beer={value} onEdit={() => handleSelect(value ?? DEFAULT_BEER)} />
       <TextField
         label="Search beers"
         placeholder="Name, brewery or style"
         value={query}
         onChangeText={setQuery}
+        onFocus={() => setSuggestedStyles(COMMON_STYLES)}
         maxLength={MAX_QUERY_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}
         clearButtonMode="while-editing"
         returnKeyType="search"
       />
+      {isQueryBlank && (
+        <ChosenBeerCard beer={value} onEdit={() => handleSelect(value ?? DEFAULT_BEER)} />
+      )}
       {listedStyles.length > 0 && (
         <BeerList title="Styles" beers={listedStyles} chosenBeer={value} onSelect={handleSelect} />
       )}

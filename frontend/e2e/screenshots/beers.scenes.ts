@@ -126,7 +126,9 @@ test('beer picker', async ({ page, phone, account, captureScene }) => {
   await captureScene('beer-picker-results');
   await page.getByText('Cooldown IPA').click();
   await captureScene('beer-picker-low-alcohol', { includeSmall: true });
-  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByLabel('Calories per serving').fill('62');
+  await page.getByRole('button', { name: 'Use this beer' }).click();
+  await captureScene('beer-picker-chosen');
 
   await page.getByLabel('Search beers').fill('Grandad’s home brew');
   await page.getByText(/no beer by that name/).waitFor();
