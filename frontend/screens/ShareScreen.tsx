@@ -24,7 +24,7 @@ export function ShareScreen({ navigation, route }: RootScreenProps<'Share'>) {
   const storedWorkout = useWorkout(workoutId);
   const track = useTrack(storedWorkout.data);
   const workout = unsavedRun?.workout ?? storedWorkout.data;
-  // An incomplete track ends before the finish, so the wrong place would be hidden.
+  // An incomplete track ends before the finish, so its last point must not centre a privacy zone.
   const points = unsavedRun?.points ?? (track.status === 'complete' ? track.points : NO_POINTS);
   const cardWidth = Math.min(useWindowDimensions().width - 2 * spacing.md, MAX_CARD_WIDTH);
   const header = <ScreenHeader title="Share" onClose={navigation.goBack} />;

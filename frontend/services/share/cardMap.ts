@@ -16,7 +16,7 @@ const PADDING = { top: 52, right: 32, bottom: 34, left: 32 };
 const MAX_ZOOM = 15.5;
 const SNAPSHOT_TIMEOUT_MS = 5000;
 
-export interface CardMap {
+interface CardMap {
   /** SVG path data within CARD_MAP_SIZE. */
   pathData: string;
   snapshotRequest: MapSnapshotRequest;
