@@ -9,16 +9,16 @@ function enlargeText(): () => void {
   const MIN_SCALE_LIMIT = 1.2;
 
   function getScale(element: Element, fontSize: number, fontFamily: string): number {
-    const isIcon = /ionicons|material/i.test(fontFamily);
+    const isIcon = /icons|material/i.test(fontFamily);
     if (isIcon || element.closest('[role="img"], [data-testid="map"]')) return 1;
     if (element.closest('[role="tab"]')) return MIN_SCALE_LIMIT;
     return Math.min(FONT_SCALE, Math.max(MIN_SCALE_LIMIT, MAX_SCALED_FONT_SIZE / fontSize));
   }
 
   // Every size is read before any is written, because nested text inherits its size.
-  const texts = [
-    ...document.querySelectorAll<HTMLElement>('[dir="auto"], span, input, textarea'),
-  ].map((element) => {
+  const texts = Array.from(
+    document.querySelectorAll<HTMLElement>('[dir="auto"], span, input, textarea'),
+  ).map((element) => {
     const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
     const scale = getScale(element, parseFloat(fontSize), fontFamily);
     const original = { fontSize: element.style.fontSize, lineHeight: element.style.lineHeight };
