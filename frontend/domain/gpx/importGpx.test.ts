@@ -183,6 +183,11 @@ describe('faulty timestamps', () => {
     await expectTotals(buildGpx([points]), 1800, 600);
   });
 
+  test('a stray timestamp at the end of a lap does not hide the next lap', async () => {
+    const points = shiftTimestamps(900_000, (index) => index === 299);
+    await expectTotals(buildGpx([points.slice(0, 300), points.slice(300)]), 1800, 600);
+  });
+
   test('an early timestamp next to a stray one loses no distance', async () => {
     const points = FIXES.filter((_, index) => index < 300 || index > 310).map((fix, index) => {
       if (index === 299) return { ...fix, timestampMs: START_MS };

@@ -10,7 +10,7 @@ import { parseGpx, type GpxDocument, type GpxPoint, type GpxTrack } from './pars
 import { measureSampling, splitAtPauses } from './pauses';
 import { matchesTrack } from './recordingExtension';
 import { detectSport } from './sport';
-import { removeUnorderedFixes } from './timestampOrder';
+import { orderFixes } from './timestampOrder';
 
 /** GPX has no accuracy in metres, and the exporting app has already dropped its poor fixes. */
 const ASSUMED_ACCURACY_M = 5;
@@ -102,13 +102,13 @@ function selectRunTracks(tracks: GpxTrack[], creator: string) {
 }
 
 function findActiveIntervals(segments: LocationFix[][], maxSpeedKmh: number): LocationFix[][] {
-  const orderedSegments = segments.map(removeUnorderedFixes);
-  const sampling = measureSampling(orderedSegments);
+  const fixes = orderFixes(segments);
+  const sampling = measureSampling(fixes);
   if (sampling.speedKmh > maxSpeedKmh) {
     throw new GpxError('tooFast', 'This track is too fast to be a run. Only runs can be imported.');
   }
 
-  const intervals = splitAtPauses(orderedSegments, sampling);
+  const intervals = splitAtPauses(fixes, sampling);
   const spansSeveralDays = intervals.some((interval, index) => {
     const pausedAtMs = intervals[index - 1]?.at(-1)?.timestampMs ?? Infinity;
     return (interval[0]?.timestampMs ?? 0) - pausedAtMs > MAX_PAUSE_MS;

@@ -1,11 +1,14 @@
-/** Removes the points whose timestamps contradict their order in the file. */
+/** Joins a file's segments into one sequence whose timestamps strictly increase. */
 import type { LocationFix } from '../models';
+import { calculateMedian } from '../statistics';
 import { calculateStepSpeedKmh, MAX_SPEED_KMH } from '../trackFilter';
 import { GpxError } from './gpxError';
 
 // Beyond these, the straight lines across the removed points would shorten the run noticeably.
 const MAX_REMOVED_RATIO = 0.25;
 const MAX_REMOVED_IN_A_ROW = 20;
+
+export type SegmentFix = LocationFix & { segmentIndex: number };
 
 interface SubsequenceNode {
   index: number;
@@ -34,8 +37,8 @@ function findOrderedIndexes(fixes: readonly LocationFix[]): Set<number> {
 }
 
 /** Sports Tracker repeats a position, with earlier times, for each heart rate sample. */
-function removeBackdatedCopies(fixes: readonly LocationFix[]): LocationFix[] {
-  const keptFixes: LocationFix[] = [];
+function removeBackdatedCopies(fixes: readonly SegmentFix[]): SegmentFix[] {
+  const keptFixes: SegmentFix[] = [];
   for (const fix of fixes) {
     const previous = keptFixes.at(-1);
     const isCopy = previous?.lat === fix.lat && previous.lon === fix.lon;
@@ -55,14 +58,13 @@ function createUnorderedError(): GpxError {
  * Sorting would be wrong where a position is in order and only its timestamp is faulty: the path
  * would zigzag. Removal is right for that case and for points that were written late.
  */
-export function removeUnorderedFixes(segment: readonly LocationFix[]): LocationFix[] {
-  const fixes = removeBackdatedCopies(segment);
+function removeUnorderedFixes(fixes: readonly SegmentFix[]): SegmentFix[] {
   const orderedIndexes = findOrderedIndexes(fixes);
   if (fixes.length - orderedIndexes.size > Math.max(1, fixes.length * MAX_REMOVED_RATIO)) {
     throw createUnorderedError();
   }
 
-  const keptFixes: LocationFix[] = [];
+  const keptFixes: SegmentFix[] = [];
   let removedInARow = 0;
   fixes.forEach((fix, index) => {
     const previous = keptFixes.at(-1);
@@ -82,4 +84,29 @@ export function removeUnorderedFixes(segment: readonly LocationFix[]): LocationF
     }
   });
   return keptFixes;
+}
+
+/**
+ * Sorts by the median timestamp, which a stray one does not move. A segment with the same median
+ * and length as another is a second copy of it.
+ */
+function sortSegments(segments: readonly LocationFix[][]): LocationFix[][] {
+  return segments
+    .map((fixes) => ({ fixes, medianMs: calculateMedian(fixes.map((fix) => fix.timestampMs)) }))
+    .sort((a, b) => a.medianMs - b.medianMs)
+    .filter(({ fixes, medianMs }, index, sorted) => {
+      const previous = sorted[index - 1];
+      return previous?.medianMs !== medianMs || previous.fixes.length !== fixes.length;
+    })
+    .map(({ fixes }) => fixes);
+}
+
+/** Throws a `GpxError` when too many timestamps are out of order. */
+export function orderFixes(segments: readonly LocationFix[][]): SegmentFix[] {
+  const fixes = sortSegments(segments).flatMap((segment, segmentIndex) =>
+    segment.map((fix) => ({ ...fix, segmentIndex })),
+  );
+  return removeUnorderedFixes(removeBackdatedCopies(fixes)).filter(
+    (fix, index, ordered) => fix.timestampMs !== ordered[index - 1]?.timestampMs,
+  );
 }
