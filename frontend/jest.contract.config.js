@@ -1,7 +1,7 @@
 // Plain Node, because the Expo preset replaces `fetch` with a stub.
 module.exports = {
   testMatch: ['**/*.contract.test.ts'],
-  transform: { '\\.ts$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+  transform: require('jest-expo/jest-preset').transform,
   transformIgnorePatterns: ['/node_modules/'],
   moduleNameMapper: { '^expo-crypto$': '<rootDir>/dev/contract/nodeCrypto.ts' },
   globalSetup: '<rootDir>/dev/contract/startServer.ts',

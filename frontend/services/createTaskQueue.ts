@@ -1,4 +1,4 @@
-export type TaskQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type TaskQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Runs tasks one at a time, in order. A rejection reaches only the caller of that task. */
 export function createTaskQueue(): TaskQueue {

@@ -6,7 +6,7 @@ import { createApiClient, getData, type ApiClient } from '../../services/api/cli
 import type { DeviceServices } from '../../services/device';
 import { createInMemoryApi } from '../inMemoryApi';
 
-export interface Server extends Pick<DeviceServices, 'apiUrl' | 'fetch'> {
+interface Server extends Pick<DeviceServices, 'apiUrl' | 'fetch'> {
   name: string;
 }
 

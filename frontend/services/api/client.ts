@@ -10,7 +10,7 @@ const REQUEST_TIMEOUT_MS = 15_000;
 
 export type ApiClient = Client<paths>;
 
-export interface Credentials {
+interface Credentials {
   /** Rejects while the keychain is locked. */
   getToken(): Promise<string | null>;
   /** Called with the token of each request that gets a 401. */

@@ -2,7 +2,7 @@ import type { Sql } from './database';
 
 export type PagedKind = 'workout' | 'route';
 
-export interface PullCursor {
+interface PullCursor {
   /** The server revision up to which this phone has every change. */
   cursor: number;
   /** False until a pull has read a last page. */

@@ -22,7 +22,7 @@ export interface StoreChange {
   source: 'local' | 'sync';
 }
 
-export interface WorkoutWrite {
+interface WorkoutWrite {
   action: 'create' | 'update' | 'delete';
   workout: Workout;
 }

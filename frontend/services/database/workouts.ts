@@ -6,7 +6,7 @@ import { buildSelect, deleteRows, upsertRows, type RecordTable } from './recordT
 
 export type WorkoutFilter = 'all' | 'runs' | 'machines';
 
-export interface WorkoutPageRequest {
+interface WorkoutPageRequest {
   filter: WorkoutFilter;
   /** The last workout of the previous page, or null for the first page. */
   after: Workout | null;

@@ -7,7 +7,7 @@ interface StoredToken {
   token: string;
 }
 
-export interface TokenStore {
+interface TokenStore {
   /** Null when the token belongs to another user. Rejects while the keychain is locked. */
   getToken(userId: string): Promise<string | null>;
   saveToken(userId: string, token: string): Promise<void>;
