@@ -63,9 +63,9 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
-    // Playwright's fixtures receive a callback named `use`, which is not the React hook.
+    // Playwright's fixtures take `({}, use)`, and that `use` is not the React hook.
     files: ['frontend/e2e/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
   },
   restrictImports(['frontend/**'], []),
   restrictImports(['frontend/{components,contexts,hooks,theme}/**'], SCREEN_LAYER),

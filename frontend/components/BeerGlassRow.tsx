@@ -4,7 +4,7 @@ import { spacing } from '../theme';
 import { BeerGlass } from './BeerGlass';
 import { Text } from './Text';
 
-const MAX_GLASS_COUNT = 5;
+export const MAX_GLASS_COUNT = 5;
 const POUR_INTERVAL_MS = 220;
 
 interface BeerGlassRowProps {
