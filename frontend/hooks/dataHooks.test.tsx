@@ -1,10 +1,8 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import { act, renderHook, waitFor } from '@testing-library/react-native';
-import type { PropsWithChildren } from 'react';
+import { act, waitFor } from '@testing-library/react-native';
 
-import { AccountContext } from '../contexts/AccountContext';
 import { createInMemoryApi } from '../dev/inMemoryApi';
 import { buildPoints, buildRoute, buildWorkout } from '../test/records';
+import { renderAccountHook } from '../test/renderAccountHook';
 import { createSignedInPhone, type SignedInPhone } from '../test/testPhone';
 import { useTrack } from './useTrack';
 import { useWorkout, useWorkouts } from './useWorkouts';
@@ -12,15 +10,8 @@ import { useWorkout, useWorkouts } from './useWorkouts';
 const TIMEOUT = { timeout: 15_000 };
 
 function renderOnPhone<Result extends object>(phone: SignedInPhone, useResult: () => Result) {
-  function Providers({ children }: PropsWithChildren) {
-    return (
-      <QueryClientProvider client={phone.queryClient}>
-        <AccountContext value={phone.account}>{children}</AccountContext>
-      </QueryClientProvider>
-    );
-  }
   // Spreading subscribes to every property of a query result.
-  const { result } = renderHook(() => ({ ...useResult() }), { wrapper: Providers });
+  const { result } = renderAccountHook(phone, () => ({ ...useResult() }));
   return {
     result,
     waitForResult: (expected: object) =>

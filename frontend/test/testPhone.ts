@@ -43,8 +43,11 @@ export function launchPhone(
   });
   const services = createAppServices(device);
   // Garbage collection timers would keep Jest from exiting.
-  services.queryClient.setQueryDefaults([], { gcTime: Infinity });
-  services.queryClient.setMutationDefaults([], { gcTime: Infinity });
+  const { queries, mutations } = services.queryClient.getDefaultOptions();
+  services.queryClient.setDefaultOptions({
+    queries: { ...queries, gcTime: Infinity },
+    mutations: { ...mutations, gcTime: Infinity },
+  });
   const phone = { ...services, server, controls, files, storage };
   launchedPhones.push(phone);
   return phone;
