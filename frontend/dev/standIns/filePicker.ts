@@ -7,7 +7,7 @@ interface QueuedFile {
   sizeBytes?: number;
 }
 
-export interface FilePickerStandIn extends FilePickerService {
+interface FilePickerStandIn extends FilePickerService {
   /** Sets the result of the next `pickFiles` call. With nothing queued, the user cancels. */
   queueFiles(files: QueuedFile[]): void;
 }

@@ -42,7 +42,7 @@ interface LocationStatus {
   settingsOpenCount: number;
 }
 
-export interface LocationStandIn extends LocationService {
+interface LocationStandIn extends LocationService {
   /** Emits a fix now and one each second after it, advancing the clock as it goes. */
   run(options: RunOptions): Promise<void>;
   stand(options: Omit<RunOptions, 'speedKmh'>): Promise<void>;

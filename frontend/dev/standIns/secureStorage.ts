@@ -1,7 +1,7 @@
 import type { SecureStorageService } from '../../services/device/secureStorage';
 import { createPersistentState, type StateStorage } from './persistentState';
 
-export interface SecureStorageStandIn extends SecureStorageService {
+interface SecureStorageStandIn extends SecureStorageService {
   /** While locked, reads reject, as the iOS keychain's do before the first unlock. */
   setLocked(isLocked: boolean): void;
 }

@@ -1,7 +1,7 @@
 /** Records what the app hands to the share sheet. */
 import type { SharedFile, SharingService } from '../../services/device/sharing';
 
-export interface SharingStandIn extends SharingService {
+interface SharingStandIn extends SharingService {
   getFiles(): SharedFile[];
   getTexts(): string[];
   setFailing(isFailing: boolean): void;

@@ -1,7 +1,7 @@
 /** Records what the app says. */
 import type { SpeechService } from '../../services/device/speech';
 
-export interface SpeechStandIn extends SpeechService {
+interface SpeechStandIn extends SpeechService {
   getUtterances(): string[];
 }
 

@@ -16,7 +16,7 @@ interface MapStats {
   vertexCount: number;
 }
 
-export interface MapStandIn extends MapService {
+interface MapStandIn extends MapService {
   /** With `timeout`, `takeSnapshot` never settles. */
   setSnapshotOutcome(outcome: SnapshotOutcome): void;
   getStats(): MapStats;
