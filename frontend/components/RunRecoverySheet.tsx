@@ -52,11 +52,7 @@ function RecoveryChoice() {
     <>
       {liveRun && !isRestoring && (
         <MetricGrid>
-          <Metric
-            label="Distance"
-            value={formatDistanceValue(liveRun.totals.distanceM, units)}
-            unit={units}
-          />
+          <Metric label={units} value={formatDistanceValue(liveRun.totals.distanceM, units)} />
           <Metric label="Time" value={formatDuration(elapsedSec)} />
           <Metric label="kcal" value={formatInteger(liveRun.totals.calories)} />
         </MetricGrid>

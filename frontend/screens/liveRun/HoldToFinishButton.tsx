@@ -79,6 +79,7 @@ export function HoldToFinishButton({ isPrimary, onFinish }: HoldToFinishButtonPr
 
 const styles = StyleSheet.create({
   button: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -35,6 +35,7 @@ export function RunControls({ pauseReason }: { pauseReason: PauseReason | null }
             onPress={() =>
               runCommand((recorder) => (isPaused ? recorder.resume() : recorder.pause()))
             }
+            style={styles.fullHeight}
           />
         </View>
         <View style={styles.finishButton}>
@@ -51,5 +52,7 @@ export function RunControls({ pauseReason }: { pauseReason: PauseReason | null }
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: spacing.sm },
   pauseButton: { flex: 1 },
+  // Large text wraps one label; both buttons then take its height.
+  fullHeight: { flexGrow: 1 },
   finishButton: { flex: 1, minWidth: 152 },
 });

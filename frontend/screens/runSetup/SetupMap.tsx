@@ -26,7 +26,7 @@ export function SetupMap({ padding, routeId, position }: SetupMapProps) {
       />
       {!route && !position && (
         <View style={[StyleSheet.absoluteFill, styles.overlay, { paddingTop: padding.top }]}>
-          <Pill label="The map appears once we find you" icon="navigate" variant="floating" />
+          <Pill label="Locating you" icon="navigate" variant="floating" />
         </View>
       )}
     </>
