@@ -237,6 +237,33 @@ async fn two_hundred_simultaneous_requests_to_two_instances_cause_one_refresh() 
 }
 
 #[tokio::test]
+async fn two_requests_that_both_find_no_lease_cause_one_refresh() {
+    let mock = UntappdMock::start_with(FEED_PATH, create_feed(&[])).await;
+    let (app, user) = mock.start_signed_in_app().await;
+    let path = format_venues_path(ORIGIN);
+    // The budget's lock keeps the first lease uncommitted until the second request has read the cache.
+    let mut transaction = app.db.begin().await.unwrap();
+    sqlx::query("SELECT FROM untappd_budget FOR UPDATE")
+        .execute(&mut *transaction)
+        .await
+        .unwrap();
+    let blocked_backends =
+        "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
+
+    let (first_response, second_response, ()) =
+        tokio::join!(user.get(&path), user.get(&path), async {
+            wait_until("both requests are blocked", async || {
+                app.count_rows(blocked_backends).await == 2
+            })
+            .await;
+            transaction.rollback().await.unwrap();
+        });
+
+    assert_eq!((first_response.status, second_response.status), (200, 200));
+    assert_eq!(app.count_rows("untappd_calls").await, 1);
+}
+
+#[tokio::test]
 async fn nothing_about_drinkers_is_stored() {
     let mock = UntappdMock::start_with(FEED_PATH, create_feed(&[create_checkin_at(1, 0.0)])).await;
     let app = mock.start_app().await;
