@@ -27,6 +27,17 @@ async function breakDatabase(page: Page, operation: 'read' | 'write') {
   }, operation);
 }
 
+/** Lets `readCount` more reads through; later ones never finish. */
+async function stallDatabaseReads(page: Page, readCount: number) {
+  await page.evaluate(async (allowedCount) => {
+    const account = await window.hopmileFlowBridge.launchApp().session.restore();
+    if (!account) throw new Error('no account is signed in');
+    const { read } = account.database;
+    let remainingCount = allowedCount;
+    account.database.read = (task) => (remainingCount-- > 0 ? read(task) : new Promise(() => {}));
+  }, readCount);
+}
+
 async function createHistory(account: TestAccount) {
   const distancesM = [5250, 8200, 5250, 10_400, 6100, 7300, 5250, 12_600];
   for (let index = 0; index < 40; index += 1) {
@@ -85,6 +96,18 @@ test('run summary with a forgotten finish', async ({ page, phone, account, captu
 
   await scrollToText(page, 'New personal bests');
   await captureScene('run-summary-personal-best');
+});
+
+test('run summary while a long run is trimmed', async ({ page, phone, account, captureScene }) => {
+  await phone.signIn(account);
+  await startRun(phone);
+  await phone.controls.location.run({ durationSec: 7200, batchSize: 3600 });
+  await phone.controls.location.stand({ durationSec: 360 });
+  await finishRun(phone);
+  await stallDatabaseReads(page, 2);
+  await page.getByRole('button', { name: /^Finish at/ }).click();
+  await expect(page.getByLabel('Measuring your run')).toBeVisible();
+  await captureScene('run-summary-trimming');
 });
 
 test('run summary of a run that is too short', async ({ phone, account, captureScene }) => {
@@ -196,6 +219,22 @@ test('workout detail without a map', async ({ page, phone, account, captureScene
   await phone.controls.network.setValue(true);
   await expect(page.getByText('This workout was deleted')).toBeVisible();
   await captureScene('workout-detail-deleted');
+});
+
+test('workout detail before its data', async ({ page, phone, account, captureScene }) => {
+  await account.createMachineWorkout();
+  await phone.signIn(account);
+  const row = page.getByRole('button', { name: /Rowing/ });
+  await expect(row).toBeVisible();
+  await breakDatabase(page, 'read');
+  await row.click();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScene('workout-detail-error');
+
+  await stallDatabaseReads(page, 0);
+  await getButton(page, 'Try again').click();
+  await expect(getButton(page, 'Try again')).toBeHidden();
+  await captureScene('workout-detail-loading');
 });
 
 test('progress', async ({ page, phone, account, captureScene }) => {
