@@ -8,7 +8,7 @@ import { listWorkoutFigures } from '../../domain/workoutFigures';
 import { useCalendar } from '../../hooks/useCalendar';
 import { useHealthPermission } from '../../hooks/useHealthPermission';
 import { spacing } from '../../theme';
-import { BeerGlassRow } from '../BeerGlassRow';
+import { BeerGlassRow, MAX_GLASS_COUNT } from '../BeerGlassRow';
 import { Metric } from '../Metric';
 import { MetricGrid } from '../MetricGrid';
 import { Text } from '../Text';
@@ -18,7 +18,6 @@ const MAX_GLASS_HEIGHT = 56;
 const GLASS_ASPECT_RATIO = 0.76;
 /** The width of the panel's padding and the number of beers. */
 const RESERVED_WIDTH = 216;
-const MAX_GLASS_COUNT = 5;
 /** One glass with a multiplier takes the width of this many glasses. */
 const MULTIPLIER_GLASS_COUNT = 3;
 
