@@ -1,6 +1,6 @@
 /** Beers that can be chosen as a favourite, and the estimate of their calories. */
 
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { BEER_KCAL_RANGE, DEFAULT_BEER } from './beers';
 import { formatInteger } from './format';

@@ -1,5 +1,5 @@
 /** The body details form: its text values, its rules, and conversion between unit systems. */
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { BodyUnits, Profile, Sex } from './models';
 import {
@@ -43,7 +43,7 @@ function fitToRange(value: number, { min, max }: { min: number; max: number }): 
 export function createBodySchema(
   bodyUnits: BodyUnits,
   currentYear: number,
-): z.ZodMiniType<BodyDetails, BodyFormValues> {
+): z.ZodType<BodyDetails, z.ZodTypeDef, BodyFormValues> {
   const isMetric = bodyUnits === 'metric';
   const fields = z.object({
     displayName: createTextSchema({ maxLength: DISPLAY_NAME_MAX_LENGTH }),
@@ -54,27 +54,25 @@ export function createBodySchema(
     ),
     heightInches: createOptionalNumberSchema({ min: 0, max: 11.9, message: 'Enter 0 to 11.' }),
     age: createNumberSchema(AGE),
-    sex: z.pipe(z.custom<Sex | null>(), z.enum(['female', 'male', 'other'], 'Choose one.')),
+    sex: z
+      .custom<Sex | null>()
+      .pipe(z.enum(['female', 'male', 'other'], { message: 'Choose one.' })),
   });
 
-  return z.pipe(
-    fields,
-    z.transform(({ displayName, weight, height, heightInches, age, sex }, context) => {
-      const totalInches = height * INCHES_PER_FOOT + (heightInches ?? 0);
-      if (!isMetric && (totalInches < HEIGHT_INCHES.min || totalInches > HEIGHT_INCHES.max)) {
-        const { message } = HEIGHT_INCHES;
-        context.issues.push({ code: 'custom', path: ['height'], message, input: height });
-      }
-      return {
-        displayName: displayName || null,
-        bodyUnits,
-        weightKg: fitToRange(isMetric ? weight : weight * KG_PER_POUND, WEIGHT_KG),
-        heightCm: fitToRange(isMetric ? height : totalInches * CM_PER_INCH, HEIGHT_CM),
-        birthYear: currentYear - age,
-        sex,
-      };
-    }),
-  );
+  return fields.transform(({ displayName, weight, height, heightInches, age, sex }, context) => {
+    const totalInches = height * INCHES_PER_FOOT + (heightInches ?? 0);
+    if (!isMetric && (totalInches < HEIGHT_INCHES.min || totalInches > HEIGHT_INCHES.max)) {
+      context.addIssue({ code: 'custom', path: ['height'], message: HEIGHT_INCHES.message });
+    }
+    return {
+      displayName: displayName || null,
+      bodyUnits,
+      weightKg: fitToRange(isMetric ? weight : weight * KG_PER_POUND, WEIGHT_KG),
+      heightCm: fitToRange(isMetric ? height : totalInches * CM_PER_INCH, HEIGHT_CM),
+      birthYear: currentYear - age,
+      sex,
+    };
+  });
 }
 
 function formatWeightInput(weightKg: number, bodyUnits: BodyUnits): string {

@@ -1,5 +1,5 @@
 /** The machine workout form: its rules, and the workout or changes that it produces. */
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { calculateBeersEarned } from './beers';
 import { getUtcOffsetMin } from './calendar';
@@ -37,8 +37,9 @@ export function createMachineSchema(unit: DistanceUnit, getNowMs: () => number) 
     type: z.enum(MACHINE_TYPES),
     /** Null until a start is picked, which means that the workout has just ended. */
     startedAtMs: z
-      .nullable(z.number())
-      .check(z.refine((ms) => ms === null || ms <= getNowMs(), 'Pick a start that has passed.')),
+      .number()
+      .nullable()
+      .refine((ms) => ms === null || ms <= getNowMs(), 'Pick a start that has passed.'),
     durationMin: durationMinSchema,
     distance: createOptionalNumberSchema({
       min: 0,

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 const DECIMAL_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,\s]\d{3})+$/;
@@ -29,26 +29,20 @@ export function formatNumberInput(value: number, maxFractionDigits: number): str
   return String(Number(value.toFixed(maxFractionDigits)));
 }
 
-function parseWithRule(text: string, rule: NumberRule, context: z.core.ParsePayload): number {
+function parseWithRule(text: string, rule: NumberRule, context: z.RefinementCtx): number {
   const value = rule.isInteger ? parseIntegerInput(text) : parseNumberInput(text);
   if (value !== null && value >= rule.min && value <= rule.max) return value;
-  context.issues.push({ code: 'custom', message: rule.message, input: text });
+  context.addIssue({ code: 'custom', message: rule.message, fatal: true });
   return z.NEVER;
 }
 
 export function createNumberSchema(rule: NumberRule) {
-  return z.pipe(
-    z.string(),
-    z.transform((text: string, context) => parseWithRule(text, rule, context)),
-  );
+  return z.string().transform((text, context) => parseWithRule(text, rule, context));
 }
 
 /** A blank field gives null; a typed 0 gives 0. */
 export function createOptionalNumberSchema(rule: NumberRule) {
-  return z.pipe(
-    z.string(),
-    z.transform((text: string, context) =>
-      text.trim() === '' ? null : parseWithRule(text, rule, context),
-    ),
-  );
+  return z
+    .string()
+    .transform((text, context) => (text.trim() === '' ? null : parseWithRule(text, rule, context)));
 }

@@ -1,15 +1,13 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 
 export const emailFormSchema = z.object({
   email: z
     .string()
-    .check(
-      z.trim(),
-      z.toLowerCase(),
-      z.regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, 'Enter an email address, like you@example.com.'),
-    ),
+    .trim()
+    .toLowerCase()
+    .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, 'Enter an email address, like you@example.com.'),
 });
 
 /** Takes the code out of typed or pasted text, such as "123 456" or a line of the email. */

@@ -1,4 +1,5 @@
-import * as z from 'zod/mini';
+// Metro does not tree-shake, and zod's v4 entries would add 0.4 MB to the bundle.
+import { z } from 'zod/v3';
 
 import { formatInteger } from './format';
 
@@ -20,18 +21,17 @@ export function sanitizeText(text: string): string {
 }
 
 export function createTextSchema({ maxLength, emptyMessage }: TextRule) {
-  return z.string().check(
-    z.overwrite(sanitizeText),
-    z.refine((text) => emptyMessage === undefined || text !== '', emptyMessage),
-    z.refine(
+  return z
+    .string()
+    .transform(sanitizeText)
+    .refine((text) => emptyMessage === undefined || text !== '', emptyMessage)
+    .refine(
       (text) => [...text].length <= maxLength,
       `Use ${formatInteger(maxLength)} characters or fewer.`,
-    ),
-  );
+    );
 }
 
 /** Blank notes are stored as null. */
-export const notesSchema = z.pipe(
-  createTextSchema({ maxLength: NOTES_MAX_LENGTH }),
-  z.transform((notes: string) => notes || null),
+export const notesSchema = createTextSchema({ maxLength: NOTES_MAX_LENGTH }).transform(
+  (notes) => notes || null,
 );

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import {
@@ -19,7 +19,7 @@ export function useBeerForm(
   onValid: (beer: Beer) => void,
 ): { form: BeerForm; submit(): void } {
   const form = useForm({
-    resolver: zodResolver(beerFormSchema),
+    resolver: standardSchemaResolver(beerFormSchema),
     defaultValues: createBeerFormInput(beer, favouriteBeer),
   });
   const { brewery, abv, externalId } = beer;

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { createBodySchema, type BodyDetails, type BodyFormValues } from '../domain/bodyDetails';
@@ -9,6 +9,6 @@ export function useBodyForm(defaultValues: BodyFormValues, currentYear: number):
   return useForm<BodyFormValues, unknown, BodyDetails>({
     defaultValues,
     resolver: (values, ...rest) =>
-      zodResolver(createBodySchema(values.bodyUnits, currentYear))(values, ...rest),
+      standardSchemaResolver(createBodySchema(values.bodyUnits, currentYear))(values, ...rest),
   });
 }

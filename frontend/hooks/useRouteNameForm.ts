@@ -1,6 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { createTextSchema } from '../domain/text';
 
@@ -12,5 +12,5 @@ const routeNameSchema = z.object({
 
 /** The sheet owns the form, so that what was typed survives an accidental dismissal. */
 export function useRouteNameForm(name: string) {
-  return useForm({ resolver: zodResolver(routeNameSchema), values: { name } });
+  return useForm({ resolver: standardSchemaResolver(routeNameSchema), values: { name } });
 }

@@ -2,7 +2,7 @@
  * The `<hopmile:recording>` element of an exported run. Track points alone cannot restore the
  * duration: none are stored while the runner stands, and a GPS jump ends a segment as a pause does.
  */
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { LocationFix } from '../models';
 import { MAX_UTC_OFFSET_MIN, MIN_TIMESTAMP_MS } from './gpxValues';
@@ -13,8 +13,7 @@ export const RECORDING_NAMESPACE = 'urn:hopmile:gpx:1';
 const MAX_DURATION_SEC = 10_000_000;
 const MAX_TIMESTAMP_MS = Date.UTC(2100, 0, 1);
 
-const createIntegerSchema = (min: number, max: number) =>
-  z.pipe(z.coerce.number(), z.int().check(z.gte(min), z.lte(max)));
+const createIntegerSchema = (min: number, max: number) => z.coerce.number().int().min(min).max(max);
 
 const recordingSchema = z.object({
   startedAtMs: createIntegerSchema(MIN_TIMESTAMP_MS, MAX_TIMESTAMP_MS),

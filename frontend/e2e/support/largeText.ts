@@ -9,7 +9,7 @@ function enlargeText(): () => void {
   const MIN_SCALE_LIMIT = 1.2;
 
   function getScale(element: Element, fontSize: number, fontFamily: string): number {
-    const isIcon = /icons|material/i.test(fontFamily);
+    const isIcon = /ionicons/i.test(fontFamily);
     if (isIcon || element.closest('[role="img"], [data-testid="map"]')) return 1;
     if (element.closest('[role="tab"]')) return MIN_SCALE_LIMIT;
     return Math.min(FONT_SCALE, Math.max(MIN_SCALE_LIMIT, MAX_SCALED_FONT_SIZE / fontSize));

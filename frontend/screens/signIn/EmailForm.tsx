@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
@@ -19,7 +19,7 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps) {
   const requestCode = useRequestCode();
   const { control, handleSubmit } = useForm({
     defaultValues: { email: initialEmail },
-    resolver: zodResolver(emailFormSchema),
+    resolver: standardSchemaResolver(emailFormSchema),
   });
 
   const handleSignIn = handleSubmit(({ email }) =>

@@ -1,6 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { FormField } from '../../components/FormField';
 import { FormScreen, type SaveStatus } from '../../components/FormScreen';
@@ -17,7 +17,7 @@ interface RunNotesFormProps {
 export function RunNotesForm({ notes, saveStatus, onSubmit }: RunNotesFormProps) {
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { notes: notes ?? '' },
-    resolver: zodResolver(formSchema),
+    resolver: standardSchemaResolver(formSchema),
   });
 
   return (

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
@@ -34,7 +34,7 @@ export function useMachineForm({ defaultValues, snapshot, workout, onSubmit }: M
   const [usesHealthCalories, setUsesHealthCalories] = useState(hadHealthCalories);
   const { control, handleSubmit, formState } = useForm({
     defaultValues,
-    resolver: zodResolver(createMachineSchema(units, () => clock.getNowMs())),
+    resolver: standardSchemaResolver(createMachineSchema(units, () => clock.getNowMs())),
   });
   const [type, pickedStartMs, durationText, caloriesText] = useWatch({
     control,
