@@ -43,6 +43,13 @@ test('routes', async ({ page, phone, account, captureScene }) => {
   await page.getByRole('button', { name: 'Save name' }).click();
   await expect(page.getByText('Waiting to sync')).toBeVisible();
   await captureScene('routes-offline');
+
+  await page.route('**/routes/*', (route) =>
+    route.fulfill({ status: 422, json: { code: 'invalid_field', message: '', field: null } }),
+  );
+  await phone.controls.network.setValue(true);
+  await expect(page.getByRole('button', { name: 'Retry all' })).toBeVisible();
+  await captureScene('routes-failed');
 });
 
 test('routes without a route', async ({ page, phone, account, captureScene }) => {
@@ -50,4 +57,12 @@ test('routes without a route', async ({ page, phone, account, captureScene }) =>
   await page.getByRole('tab', { name: 'Routes' }).click();
   await expect(page.getByText('No routes yet')).toBeVisible();
   await captureScene('routes-empty', { includeSmall: true });
+});
+
+test('routes on a new phone', async ({ page, phone, account, captureScene }) => {
+  await page.route('**/routes?*', () => undefined);
+  await phone.signIn(account);
+  await page.getByRole('tab', { name: 'Routes' }).click();
+  await expect(page.getByText('Restoring your routes…')).toBeVisible();
+  await captureScene('routes-restoring');
 });
