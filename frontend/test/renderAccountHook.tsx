@@ -8,9 +8,6 @@ import type { SignedInPhone } from './testPhone';
 
 /** Renders a hook under the phone's services and account, without loading any screen. */
 export function renderAccountHook<Result>(phone: SignedInPhone, useHook: () => Result) {
-  // A mutation's garbage collection timer would keep Jest from exiting.
-  const { queries, mutations } = phone.queryClient.getDefaultOptions();
-  phone.queryClient.setDefaultOptions({ queries, mutations: { ...mutations, gcTime: Infinity } });
   const wrapper = ({ children }: { children: ReactNode }) => (
     <ServicesContext value={phone}>
       <AccountContext value={phone.account}>
