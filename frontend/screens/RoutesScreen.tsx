@@ -48,7 +48,7 @@ export function RoutesScreen({ navigation }: TabScreenProps<'Routes'>) {
           <EmptyState
             icon="map-outline"
             title="No routes yet"
-            message="Tap “Save route” on a run’s summary to follow it again, or import a route from a GPX file."
+            message="Tap “Save route” on a run’s summary to follow it again, or import a GPX file."
             actionLabel="Start run"
             onAction={() => startRun()}
           />
