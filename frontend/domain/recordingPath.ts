@@ -14,7 +14,7 @@ const SIMPLIFIED_VERTEX_COUNT = MAX_LIVE_PATH_VERTICES / 2;
 export function appendToPath(path: TrackPoint[][], points: readonly TrackPoint[]): TrackPoint[][] {
   if (points.length === 0) return path;
 
-  let lastSegment = [...(path.at(-1) ?? [])];
+  let lastSegment = path.at(-1)?.slice() ?? [];
   const segments = [...path.slice(0, -1), lastSegment];
   for (const point of points) {
     const previousPoint = lastSegment.at(-1);
