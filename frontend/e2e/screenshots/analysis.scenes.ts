@@ -4,6 +4,7 @@ import { START_TIME_MS } from '../../dev/standIns/clock';
 import type { TestAccount } from '../support/account';
 import { finishRun, getButton, recordRun, startRun } from '../support/run';
 import { expect, test } from '../support/scenes';
+import { breakDatabase, stallDatabaseReads } from './databaseFaults';
 
 const DAY_MS = 86_400_000;
 const HOUSE_LAGER = { brewery: null, servingMl: 330, abv: 4.8, externalId: null };
@@ -15,27 +16,6 @@ async function scrollToText(page: Page, text: string) {
     await new Promise(requestAnimationFrame);
     await new Promise(requestAnimationFrame);
   });
-}
-
-/** Makes the phone's SQLite connection reject every later read or write. */
-async function breakDatabase(page: Page, operation: 'read' | 'write') {
-  await page.evaluate(async (name) => {
-    const account = await window.hopmileFlowBridge.launchApp().session.restore();
-    if (!account) throw new Error('no account is signed in');
-    const rejectTask = () => Promise.reject(new Error(`simulated ${name} failure`));
-    Object.assign(account.database, { [name]: rejectTask });
-  }, operation);
-}
-
-/** Lets `readCount` more reads through; later ones never finish. */
-async function stallDatabaseReads(page: Page, readCount: number) {
-  await page.evaluate(async (allowedCount) => {
-    const account = await window.hopmileFlowBridge.launchApp().session.restore();
-    if (!account) throw new Error('no account is signed in');
-    const { read } = account.database;
-    let remainingCount = allowedCount;
-    account.database.read = (task) => (remainingCount-- > 0 ? read(task) : new Promise(() => {}));
-  }, readCount);
 }
 
 async function createHistory(account: TestAccount) {

@@ -5,6 +5,7 @@ import { SkeletonRows } from '../../components/SkeletonRows';
 import { WorkoutRow } from '../../components/WorkoutRow';
 import { useProfile } from '../../contexts/ProfileContext';
 import { useCalendar } from '../../hooks/useCalendar';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRetrySync, useSyncState } from '../../hooks/useSync';
 import { useLatestWorkout } from '../../hooks/useWorkouts';
 
@@ -13,6 +14,7 @@ export function LastWorkoutCard({ onOpen }: { onOpen: (workoutId: string) => voi
   const { today } = useCalendar();
   const { data: workout, isPending, isError, refetch } = useLatestWorkout();
   const { isRestoring } = useSyncState();
+  const isOnline = useIsOnline();
   const retrySync = useRetrySync();
 
   if (isPending) return <SkeletonRows count={1} />;
@@ -29,7 +31,12 @@ export function LastWorkoutCard({ onOpen }: { onOpen: (workoutId: string) => voi
     return (
       <ListGroup>
         {isRestoring ? (
-          <ListRow icon="cloud-download" title="Fetching your workouts…" />
+          <ListRow
+            icon="cloud-download"
+            title={
+              isOnline ? 'Fetching your workouts…' : 'Your workouts will arrive when you’re online.'
+            }
+          />
         ) : (
           <ListRow icon="run" title="No workouts yet — earn your first beer." />
         )}
