@@ -4,7 +4,7 @@ import { MIN_MOVING_SPEED_KMH } from './calories';
 import { calculateDistanceM, calculateSpeedKmh } from './geo';
 import type { LocationFix, TrackPoint } from './models';
 
-export const MAX_ACCURACY_M = 30;
+const MAX_ACCURACY_M = 30;
 export const MAX_SPEED_KMH = 25;
 
 /** Rejected fixes that agree with each other for this long start a new polyline. */
@@ -17,9 +17,9 @@ const MAX_SPACING_M = 15;
 /** Widens the spacing during a stop, when the only movement is GPS drift. */
 const STATIONARY_SPACING_FACTOR = 2;
 
-export type AccurateFix = LocationFix & { accuracyM: number };
+type AccurateFix = LocationFix & { accuracyM: number };
 
-export interface TrackFilter {
+interface TrackFilter {
   /** Ignores a fix that is inaccurate or not newer than the previous one. */
   addFix(fix: LocationFix): void;
   /** Emits the last valid fix. The next fix starts a new polyline. */

@@ -20,7 +20,7 @@ interface LaunchOptions {
   isForeground?: boolean;
 }
 
-export type TestRecorder = Awaited<ReturnType<typeof launchRecorder>>;
+type TestRecorder = Awaited<ReturnType<typeof launchRecorder>>;
 
 /** The stand-ins use no timers, so every queued command has run by the next macrotask. */
 function waitForCommands(): Promise<void> {

@@ -12,7 +12,7 @@ export const SNAPSHOT: ProfileSnapshot = {
   beerKcalSnapshot: 150,
 };
 
-export interface FixOptions {
+interface FixOptions {
   durationSec: number;
   speedMps?: number;
   startMs?: number;

@@ -37,8 +37,6 @@ export interface LiveRun {
   position: Coordinate | null;
 }
 
-export type LiveTrack = ReturnType<typeof createLiveTrack>;
-
 /** `fold` holds the fixes so far when the run is restored from storage. */
 export function createLiveTrack(
   initialRun: ActiveRun,

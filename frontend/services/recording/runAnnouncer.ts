@@ -19,8 +19,6 @@ import { logFailure } from '../logFailure';
 
 type Totals = Pick<TrackTotals, 'distanceM' | 'calories'>;
 
-export type RunAnnouncer = ReturnType<typeof createRunAnnouncer>;
-
 /** Cues are never awaited. Milestones within `initialTotals` count as announced. */
 export function createRunAnnouncer(speech: SpeechService, initialTotals: Totals) {
   // Calories can fall a little while the open window changes band, so the maximum is kept.

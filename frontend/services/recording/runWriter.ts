@@ -8,7 +8,7 @@ import type { Database } from '../database/database';
 /** Bounds the cost of each failed attempt while the disk stays full. */
 const MAX_FIXES_PER_WRITE = 100;
 
-export interface RunWriter {
+interface RunWriter {
   /** Also writes everything that earlier calls could not. Calls must not overlap. */
   write(changes: { run?: ActiveRun; fixes?: readonly LocationFix[] }): Promise<void>;
   /** The error of the last write, or null when everything is stored. */

@@ -5,7 +5,7 @@ import type { LocationPermission, LocationService } from '../device/location';
 import { logFailure } from '../logFailure';
 import { RecorderError } from './errors';
 
-export function allowsRecording(permission: LocationPermission | undefined): boolean {
+function allowsRecording(permission: LocationPermission | undefined): boolean {
   return permission === 'whileUsing' || permission === 'always';
 }
 
