@@ -14,7 +14,7 @@ pub struct AppState {
     pub db: PgPool,
     pub config: Arc<Config>,
     pub mailer: Arc<dyn Mailer>,
-    pub code_hasher: CodeHasher,
+    pub code_hasher: Arc<CodeHasher>,
     pub beers: BeerService,
 }
 
@@ -33,7 +33,7 @@ impl AppState {
             ),
             db,
             mailer,
-            code_hasher: CodeHasher::new(&config.code_secret)?,
+            code_hasher: Arc::new(CodeHasher::new(&config.code_secret)?),
             config: Arc::new(config),
         })
     }

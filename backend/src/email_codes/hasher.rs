@@ -1,10 +1,10 @@
-//! Keyed Argon2 hashing of emailed codes.
+//! Keyed Argon2id hashing of emailed codes.
 
-use std::sync::Arc;
+use std::sync::{Arc, Mutex, PoisonError};
 
-use argon2::password_hash::phc::PasswordHash;
-use argon2::password_hash::{PasswordHasher, PasswordVerifier};
-use argon2::{Algorithm, Argon2, Params, Version};
+use anyhow::Context;
+use argon2::{Algorithm, Argon2, Block, Params, Version};
+use base64::prelude::{BASE64_STANDARD, Engine};
 use tokio::sync::Semaphore;
 
 const MIN_SECRET_LENGTH: usize = 32;
@@ -12,10 +12,11 @@ const MIN_SECRET_LENGTH: usize = 32;
 /// Each hash occupies a core and 19 MiB.
 const MAX_CONCURRENT_HASHES: usize = 2;
 
-#[derive(Clone)]
 pub struct CodeHasher {
-    secret: Arc<str>,
+    secret: String,
     semaphore: Arc<Semaphore>,
+    /// Argon2's working memory. Allocated for each hash, it fragments glibc's heap to over 1 GB.
+    idle_buffers: Mutex<Vec<Vec<Block>>>,
 }
 
 impl CodeHasher {
@@ -26,40 +27,67 @@ impl CodeHasher {
             secret.len()
         );
         Ok(Self {
-            secret: secret.into(),
+            secret: secret.to_owned(),
             semaphore: Arc::new(Semaphore::new(MAX_CONCURRENT_HASHES)),
+            idle_buffers: Mutex::default(),
         })
     }
 
-    pub async fn hash_code(&self, code: String) -> anyhow::Result<String> {
-        self.run_blocking(move |argon2| Ok(argon2.hash_password(code.as_bytes())?.to_string()))
-            .await
+    /// Returns `<salt>$<digest>`.
+    pub async fn hash_code(self: &Arc<Self>, code: String) -> anyhow::Result<String> {
+        let salt = BASE64_STANDARD.encode(rand::random::<[u8; 16]>());
+        let digest = self.calculate_digest(code, salt.clone()).await?;
+        Ok(format!("{salt}${digest}"))
     }
 
-    pub async fn verify_code(&self, code: String, code_hash: String) -> anyhow::Result<bool> {
-        self.run_blocking(move |argon2| {
-            let code_hash = PasswordHash::new(&code_hash)?;
-            Ok(argon2.verify_password(code.as_bytes(), &code_hash).is_ok())
-        })
-        .await
+    pub async fn verify_code(
+        self: &Arc<Self>,
+        code: String,
+        code_hash: &str,
+    ) -> anyhow::Result<bool> {
+        let (salt, digest) = code_hash.split_once('$').context("code_hash has no salt")?;
+        // The comparison's timing reveals nothing, since a client cannot compute a keyed digest.
+        Ok(self.calculate_digest(code, salt.to_owned()).await? == digest)
     }
 
-    async fn run_blocking<T: Send + 'static>(
-        &self,
-        operation: impl FnOnce(Argon2) -> anyhow::Result<T> + Send + 'static,
-    ) -> anyhow::Result<T> {
+    async fn calculate_digest(
+        self: &Arc<Self>,
+        code: String,
+        salt: String,
+    ) -> anyhow::Result<String> {
         let permit = self.semaphore.clone().acquire_owned().await?;
-        let secret = self.secret.clone();
+        let hasher = self.clone();
         tokio::task::spawn_blocking(move || {
             // The task outlives a cancelled request, so it must own the permit.
             let _permit = permit;
-            operation(Argon2::new_with_secret(
-                secret.as_bytes(),
-                Algorithm::default(),
-                Version::default(),
-                Params::default(),
-            )?)
+            hasher.run_argon2(&code, &salt)
         })
         .await?
+    }
+
+    fn run_argon2(&self, code: &str, salt: &str) -> anyhow::Result<String> {
+        let argon2 = Argon2::new_with_secret(
+            self.secret.as_bytes(),
+            Algorithm::Argon2id,
+            Version::V0x13,
+            Params::DEFAULT,
+        )?;
+        let lock_buffers = || {
+            self.idle_buffers
+                .lock()
+                .unwrap_or_else(PoisonError::into_inner)
+        };
+        let mut buffer = lock_buffers().pop().unwrap_or_default();
+        buffer.resize(argon2.params().block_count(), Block::new());
+
+        let mut digest = [0; Params::DEFAULT_OUTPUT_LEN];
+        argon2.hash_password_into_with_memory(
+            code.as_bytes(),
+            salt.as_bytes(),
+            &mut digest,
+            &mut buffer,
+        )?;
+        lock_buffers().push(buffer);
+        Ok(BASE64_STANDARD.encode(digest))
     }
 }

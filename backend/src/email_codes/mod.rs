@@ -106,11 +106,7 @@ pub async fn redeem_code(
     .fetch_optional(&state.db)
     .await?
     .ok_or_else(create_invalid_code_error)?;
-    if !state
-        .code_hasher
-        .verify_code(code, code_hash.clone())
-        .await?
-    {
+    if !state.code_hasher.verify_code(code, &code_hash).await? {
         return Err(create_invalid_code_error());
     }
 
