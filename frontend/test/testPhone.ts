@@ -7,7 +7,7 @@ import { createStandInServices, type StandInControls } from '../dev/standIns';
 import { createMemoryStorage, type StateStorage } from '../dev/standIns/persistentState';
 import { createSqlJsDatabase, type SqlJsDatabase } from '../dev/standIns/sqlJsDatabase';
 import { createAppServices, type AppServices } from '../services/createAppServices';
-import { listWorkouts } from '../services/database/workouts';
+import { listAllWorkouts } from '../services/database/workouts';
 import type { Account } from '../services/session/account';
 import { buildProfile } from './records';
 import { signIn } from './signIn';
@@ -82,7 +82,7 @@ export function getSessionProfile({ session }: TestPhone) {
 }
 
 export function listLocalWorkouts({ database }: Account) {
-  return database.read((sql) => listWorkouts(sql, { filter: 'all', after: null, limit: 10_000 }));
+  return database.read(listAllWorkouts);
 }
 
 /** What a new phone restores from the server. */

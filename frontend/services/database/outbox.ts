@@ -1,7 +1,8 @@
 /** The changes that the server has not acknowledged yet, in the order they were made. */
 
-import type { Profile, WorkoutChanges } from '../../domain/models';
+import type { Profile, Workout, WorkoutChanges } from '../../domain/models';
 import type { Sql } from './database';
+import { getChunkCount } from './pointChunks';
 
 /** The profile's `recordId`. Workouts and routes use their UUID. */
 export const PROFILE_RECORD_ID = 'profile';
@@ -48,6 +49,16 @@ export async function enqueueOperation(sql: Sql, operation: Operation): Promise<
     entry.recordId,
     JSON.stringify(entry),
   ]);
+}
+
+export async function enqueueWorkoutUpload(
+  sql: Sql,
+  { id: recordId, pointCount }: Pick<Workout, 'id' | 'pointCount'>,
+): Promise<void> {
+  await enqueueOperation(sql, { kind: 'workout', action: 'create', recordId });
+  for (let chunkIndex = 0; chunkIndex < getChunkCount(pointCount); chunkIndex++) {
+    await enqueueOperation(sql, { kind: 'workout', action: 'uploadPoints', recordId, chunkIndex });
+  }
 }
 
 /**

@@ -4,7 +4,12 @@ import type { Profile, Route, TrackPoint, Workout, WorkoutChanges } from '../../
 import { createEmitter, type Emitter } from '../createEmitter';
 import { getChangedFields, hasFields } from './changedFields';
 import type { Database, Sql } from './database';
-import { enqueueOperation, PROFILE_RECORD_ID, type RecordKind } from './outbox';
+import {
+  enqueueOperation,
+  enqueueWorkoutUpload,
+  PROFILE_RECORD_ID,
+  type RecordKind,
+} from './outbox';
 import { createChunk, getChunkCount, saveChunk } from './pointChunks';
 import { getProfile, saveProfile } from './profile';
 import { deleteRoutes, getRoute, upsertRoutes } from './routes';
@@ -146,11 +151,10 @@ export function createStore(database: Database): Store {
 }
 
 async function insertWorkout(sql: Sql, workout: Workout, points: TrackPoint[]): Promise<void> {
-  const recordId = workout.id;
-  await upsertWorkouts(sql, [{ ...workout, pointCount: points.length }]);
-  await enqueueOperation(sql, { kind: 'workout', action: 'create', recordId });
+  const storedWorkout = { ...workout, pointCount: points.length };
+  await upsertWorkouts(sql, [storedWorkout]);
   for (let chunkIndex = 0; chunkIndex < getChunkCount(points.length); chunkIndex++) {
-    await saveChunk(sql, recordId, createChunk(points, chunkIndex));
-    await enqueueOperation(sql, { kind: 'workout', action: 'uploadPoints', recordId, chunkIndex });
+    await saveChunk(sql, workout.id, createChunk(points, chunkIndex));
   }
+  await enqueueWorkoutUpload(sql, storedWorkout);
 }

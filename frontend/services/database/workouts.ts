@@ -59,6 +59,8 @@ const WORKOUTS: RecordTable<keyof Workout> = {
 
 const SELECT_WORKOUTS = buildSelect(WORKOUTS);
 
+const NEWEST_FIRST = 'ORDER BY local_date DESC, started_at_ms DESC, id DESC';
+
 const FILTER_CONDITIONS: Record<WorkoutFilter, string> = {
   all: 'TRUE',
   runs: 'is_run = 1',
@@ -87,9 +89,14 @@ export function listWorkouts(
   return selectWorkouts(
     sql,
     `WHERE ${FILTER_CONDITIONS[filter]} ${keysetCondition}
-     ORDER BY local_date DESC, started_at_ms DESC, id DESC LIMIT ?`,
+     ${NEWEST_FIRST} LIMIT ?`,
     [...keyset, limit],
   );
+}
+
+/** In the order of `listWorkouts`. */
+export function listAllWorkouts(sql: Sql): Promise<StoredWorkout[]> {
+  return selectWorkouts(sql, NEWEST_FIRST, []);
 }
 
 /** The workouts that share more than an instant with the range, oldest first. */

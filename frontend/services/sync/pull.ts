@@ -7,14 +7,9 @@ import { getPullCursor, savePullCursor, type PagedKind } from '../database/pullC
 import { upsertRoutes } from '../database/routes';
 import { upsertWorkouts } from '../database/workouts';
 import { applyDeletions, applyProfile, reapplyQueuedChanges } from './applyChanges';
+import { fetchRoutePage, fetchWorkoutPage, type Page } from './pages';
+import { enqueueLostRecords, spansServerRestore } from './serverRestore';
 import type { SyncContext } from './syncContext';
-
-interface Page<Item> {
-  items: Item[];
-  deletedIds: string[];
-  nextCursor: number;
-  hasMore: boolean;
-}
 
 interface PageSource<WireItem, Item> {
   kind: PagedKind;
@@ -28,13 +23,13 @@ export async function pullChanges(context: SyncContext): Promise<void> {
   await pullProfile(context);
   await pullPages(context, {
     kind: 'workout',
-    fetchPage: (cursor) => getData(api.GET('/workouts', { params: { query: { cursor } } })),
+    fetchPage: (cursor) => fetchWorkoutPage(api, cursor),
     parseItem: parseWorkout,
     upsertItems: upsertWorkouts,
   });
   await pullPages(context, {
     kind: 'route',
-    fetchPage: (cursor) => getData(api.GET('/routes', { params: { query: { cursor } } })),
+    fetchPage: (cursor) => fetchRoutePage(api, cursor),
     parseItem: parseRoute,
     upsertItems: upsertRoutes,
   });
@@ -47,13 +42,19 @@ async function pullProfile({ api, database, store }: SyncContext): Promise<void>
 }
 
 async function pullPages<WireItem, Item extends { id: string }>(
-  { database, store }: SyncContext,
+  context: SyncContext,
   { kind, fetchPage, parseItem, upsertItems }: PageSource<WireItem, Item>,
 ): Promise<void> {
+  const { database, store } = context;
   let hasMore = true;
   while (hasMore) {
     const { cursor, hasReachedEnd } = await database.read((sql) => getPullCursor(sql, kind));
     const page = await fetchPage(cursor);
+    // Both kinds share one revision counter, so one check covers them. It precedes the commit of
+    // the cursor, so that an interrupted pass repeats it.
+    if (kind === 'workout' && hasReachedEnd && spansServerRestore(cursor, page.nextCursor)) {
+      await enqueueLostRecords(context);
+    }
     await database.write(async (sql) => {
       await upsertItems(sql, await reapplyQueuedChanges(sql, page.items.map(parseItem)));
       await applyDeletions(sql, kind, page.deletedIds);

@@ -40,7 +40,7 @@ test.each([
   });
 });
 
-test.each<Fault>(['dropRequest', 401, 408, 429, 500, 503])(
+test.each<Fault>(['dropRequest', 401, 408, 410, 429, 500, 503])(
   'keeps a workout pending after %s',
   async (fault) => {
     const { server, account } = await setUpPhone();

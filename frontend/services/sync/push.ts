@@ -1,6 +1,6 @@
 /** Sends the outbox in order. Every request is idempotent, so a lost response costs a repeat. */
 
-import { ApiError, hasStatus } from '../api/apiError';
+import { ApiError } from '../api/apiError';
 import { serializeRoute, serializeWorkout, serializeWorkoutChanges } from '../api/wireFormat';
 import {
   getNextOperation,
@@ -17,8 +17,8 @@ import { getWorkout } from '../database/workouts';
 import { applyDeletions } from './applyChanges';
 import type { SyncContext } from './syncContext';
 
-/** The 4xx statuses that say nothing about the record. */
-const TRANSIENT_STATUSES = [401, 408, 429];
+/** The 4xx statuses that do not mean that the record is invalid. */
+const TRANSIENT_STATUSES = [401, 408, 410, 429];
 
 type OperationOf<Kind extends RecordKind> = Extract<Operation, { kind: Kind }>;
 
@@ -39,18 +39,20 @@ async function pushOperation(context: SyncContext, operation: QueuedOperation): 
     await sendOperation(context, operation);
     await database.write((sql) => removeOperation(sql, sequence));
   } catch (error) {
-    if (!isRefusal(error)) throw error;
-    if (hasStatus(error, 410) && kind !== 'profile') {
+    if (!(error instanceof ApiError)) throw error;
+    // The code, not the status: a 410 from a proxy must not delete a record's only copy.
+    if (error.code === 'gone' && kind !== 'profile') {
       await database.write((sql) => applyDeletions(sql, kind, [recordId]));
-    } else {
+    } else if (isRefusal(error)) {
       await database.write((sql) => markFailed(sql, sequence, error.code));
+    } else {
+      throw error;
     }
   }
 }
 
-function isRefusal(error: unknown): error is ApiError {
-  if (!(error instanceof ApiError) || error.status === null) return false;
-  return error.status >= 400 && error.status < 500 && !TRANSIENT_STATUSES.includes(error.status);
+function isRefusal({ status }: ApiError): boolean {
+  return status !== null && status >= 400 && status < 500 && !TRANSIENT_STATUSES.includes(status);
 }
 
 function sendOperation(context: SyncContext, operation: Operation): Promise<unknown> {
