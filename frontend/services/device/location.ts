@@ -1,13 +1,8 @@
 import type { Coordinate, LocationFix } from '../../domain/models';
 
-/** `disabled` means that location is switched off for the whole phone. */
+/** `undetermined`: the system will prompt. `disabled`: location is off for the whole phone. */
 export type LocationPermission =
-  | 'undetermined'
-  | 'denied'
-  | 'disabled'
-  | 'approximate'
-  | 'whileUsing'
-  | 'always';
+  'undetermined' | 'denied' | 'disabled' | 'approximate' | 'whileUsing' | 'always';
 
 export type FixHandler = (fixes: LocationFix[]) => Promise<void>;
 

@@ -63,7 +63,8 @@ afterEach(() => jest.restoreAllMocks());
 describe('permission', () => {
   test.each([
     ['undetermined', createResponse(UNDETERMINED), UNDETERMINED],
-    ['denied', createResponse(DENIED), DENIED],
+    ['undetermined', createResponse(DENIED, { canAskAgain: true }), DENIED],
+    ['denied', createResponse(DENIED, { canAskAgain: false }), DENIED],
     ['whileUsing', createResponse(GRANTED), DENIED],
     ['whileUsing', createResponse(GRANTED), UNDETERMINED],
     ['always', createResponse(GRANTED, { android: { accuracy: 'fine' } }), GRANTED],
@@ -194,4 +195,10 @@ test('reads a single position at low power and without a system dialog', async (
     accuracy: Location.Accuracy.Balanced,
     mayShowUserSettingsDialog: false,
   });
+});
+
+test("watches the position without Android's accuracy dialog", async () => {
+  await createPhoneLocation().watchPosition(jest.fn());
+
+  expect(native.watchPositionAsync.mock.lastCall?.[0].mayShowUserSettingsDialog).toBe(false);
 });

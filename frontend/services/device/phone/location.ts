@@ -12,6 +12,9 @@ const PRECISE_UPDATES: Location.LocationOptions = {
   accuracy: Location.Accuracy.BestForNavigation,
   distanceInterval: 0,
   timeInterval: 1000,
+  // Android's accuracy dialog sends the app to the background. Each return would watch again and
+  // reopen the dialog.
+  mayShowUserSettingsDialog: false,
 };
 
 const TRACKING_OPTIONS: Location.LocationTaskOptions = {
@@ -46,8 +49,8 @@ function toFix({ timestamp, coords }: Location.LocationObject): LocationFix {
 async function getPermission(): Promise<LocationPermission> {
   if (!(await Location.hasServicesEnabledAsync())) return 'disabled';
   const foreground = await Location.getForegroundPermissionsAsync();
-  if (foreground.status === Location.PermissionStatus.UNDETERMINED) return 'undetermined';
-  if (!foreground.granted) return 'denied';
+  // Android reports an expired "Only this time" as denied, although it will prompt again.
+  if (!foreground.granted) return foreground.canAskAgain ? 'undetermined' : 'denied';
   if (foreground.ios?.accuracy === 'reduced' || foreground.android?.accuracy === 'coarse') {
     return 'approximate';
   }
