@@ -6,6 +6,7 @@ import { createForegroundSignal, createOnlineSignal } from './signals';
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
   addEventListener: jest.fn(),
+  refresh: jest.fn(async () => undefined),
 }));
 
 function emitConnection(isConnected: boolean | null): void {
@@ -25,6 +26,14 @@ test("turns off NetInfo's reachability polling", () => {
   createOnlineSignal();
 
   expect(jest.mocked(NetInfo.configure).mock.lastCall![0].reachabilityShouldRun?.()).toBe(false);
+});
+
+test('reads the connection again when the app becomes active', () => {
+  createOnlineSignal();
+
+  jest.mocked(AppState.addEventListener).mock.lastCall![1]('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
 test('starts as false on a background launch', () => {

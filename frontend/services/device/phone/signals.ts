@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
+import { logFailure } from '../../logFailure';
 import { createSignal, type Signal } from '../signal';
 
 /** Whether the phone has any connection, Wi-Fi or cellular. Unknown counts as online. */
@@ -9,6 +10,10 @@ export function createOnlineSignal(): Signal {
   // The reachability test would poll a third party's server.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   NetInfo.addEventListener(({ isConnected }) => signal.setValue(isConnected !== false));
+  // iOS sends no event for a change that happened in the background.
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') NetInfo.refresh().catch(logFailure('Reading the connection'));
+  });
   return signal;
 }
 
