@@ -7,7 +7,7 @@ import { useIsScreenVisible } from './useIsScreenVisible';
 /** Several checks a second keep a seconds display from skipping a value. */
 const TICK_INTERVAL_MS = 250;
 
-/** A primitive value that depends on the time. Re-renders only when the value changes. */
+/** A primitive value that depends on the time. Re-renders when it changes on a visible screen. */
 export function useRunClockValue<Value extends string | number | boolean>(
   read: (recorder: Recorder) => Value,
 ): Value {
@@ -15,8 +15,9 @@ export function useRunClockValue<Value extends string | number | boolean>(
   const isVisible = useIsScreenVisible();
   const subscribe = useCallback(
     (listener: () => void) => {
+      if (!isVisible) return () => undefined;
       const unsubscribe = recorder.subscribe(listener);
-      const timer = isVisible ? setInterval(listener, TICK_INTERVAL_MS) : undefined;
+      const timer = setInterval(listener, TICK_INTERVAL_MS);
       return () => {
         unsubscribe();
         clearInterval(timer);
