@@ -11,13 +11,12 @@ import {
   hasPendingInvite,
   storePendingInvite,
 } from '../services/invites/pendingInvite';
+import { logFailure } from '../services/logFailure';
 import { INVITED_BY_QUERY_KEY } from './useInvite';
 import { useSessionState } from './useSession';
 import { useSignal } from './useSignal';
 
-function logFailure(error: unknown): void {
-  console.warn('Handling an invite link failed', error);
-}
+const logLinkFailure = logFailure('Handling an invite link');
 
 /** Stores the code of each invite link that opens the app. Returns the number stored so far. */
 function useStoredLinkCount(): number {
@@ -32,9 +31,9 @@ function useStoredLinkCount(): number {
       setLinkCount((count) => count + 1);
     }
 
-    getInitialURL().then(handleUrl).catch(logFailure);
+    getInitialURL().then(handleUrl).catch(logLinkFailure);
     const subscription = addEventListener('url', ({ url }) => {
-      handleUrl(url).catch(logFailure);
+      handleUrl(url).catch(logLinkFailure);
     });
     return () => subscription.remove();
   }, []);
@@ -57,7 +56,7 @@ export function useInviteLinks(): void {
     if (!isSignedOut || linkCount === 0) return;
     hasPendingInvite().then((isPending) => {
       if (isPending) showInfoToast('You’re invited', 'Sign in to accept your friend’s invite.');
-    }, logFailure);
+    }, logLinkFailure);
   }, [isSignedOut, linkCount]);
 
   useEffect(() => {
@@ -66,6 +65,6 @@ export function useInviteLinks(): void {
       if (outcome === null || outcome === 'postponed') return;
       (outcome === 'accepted' ? showSuccessToast : showInfoToast)(INVITE_OUTCOME_MESSAGES[outcome]);
       void queryClient.invalidateQueries({ queryKey: INVITED_BY_QUERY_KEY });
-    }, logFailure);
+    }, logLinkFailure);
   }, [api, isOnline, isForeground, linkCount, queryClient]);
 }

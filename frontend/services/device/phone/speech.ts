@@ -2,6 +2,7 @@ import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import { speak } from 'expo-speech';
 import { Platform } from 'react-native';
 
+import { logFailure } from '../../logFailure';
 import type { SpeechService } from '../speech';
 
 /** Text-to-speech takes no audio focus, so it mixes with music and needs no set-up. */
@@ -18,9 +19,7 @@ function createIosSpeech(): SpeechService {
     queuedCount -= 1;
     if (queuedCount > 0) return;
     // Other audio stays ducked until the session is deactivated.
-    setIsAudioActiveAsync(false).catch((error) =>
-      console.warn('The audio session did not deactivate', error),
-    );
+    setIsAudioActiveAsync(false).catch(logFailure('Deactivating the audio session'));
   }
 
   return {
