@@ -2,7 +2,7 @@
 import type { GpxTrack } from './parseGpx';
 
 /** `description` completes the sentence "This file says it is ...". */
-export type Sport = { kind: 'run' } | { kind: 'other'; description: string } | { kind: 'unknown' };
+type Sport = { kind: 'run' } | { kind: 'other'; description: string } | { kind: 'unknown' };
 
 const RUN_PATTERN = /run|jog/i;
 

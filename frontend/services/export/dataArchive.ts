@@ -24,7 +24,7 @@ const LOAD_PROGRESS_RATIO = 0.2;
 type Source = Pick<Account, 'api' | 'database'>;
 type ProgressReporter = (fraction: number) => Promise<void>;
 
-export interface DataArchive {
+interface DataArchive {
   file: SharedFile;
   /** Tracks that another phone has not finished uploading. `workouts.csv` marks each. */
   incompleteTrackCount: number;
