@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { radii, spacing, TOUCH_TARGET, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
@@ -17,6 +18,11 @@ export function Notice({ icon, tone = 'info', actionLabel, onAction, children }:
   const { colors } = useTheme();
   const isError = tone === 'error';
   const accentColor = isError ? 'danger' : 'accentText';
+
+  // The alert role alone makes neither VoiceOver nor TalkBack speak.
+  useEffect(() => {
+    if (isError) AccessibilityInfo.announceForAccessibility(children);
+  }, [isError, children]);
 
   return (
     <View

@@ -21,7 +21,13 @@ export function TabHeader({ title, eyebrow, children }: TabHeaderProps) {
             {eyebrow}
           </Text>
         )}
-        <Text variant="largeTitle" numberOfLines={1} adjustsFontSizeToFit>
+        {/* With a line height, iOS can shrink fitted text that has enough room. */}
+        <Text
+          variant="largeTitle"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={{ lineHeight: undefined }}
+        >
           {title}
         </Text>
       </View>

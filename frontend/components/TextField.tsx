@@ -37,6 +37,8 @@ export function TextField({
           keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accentText}
+          // iOS keeps a multiline input above the keyboard only when it grows instead of scrolling.
+          scrollEnabled={!inputProps.multiline}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

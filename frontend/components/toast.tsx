@@ -1,6 +1,11 @@
+import { useEffect, useRef } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+  type ToastShowParams,
+} from 'react-native-toast-message';
 
 import { radii, shadows, spacing, type ColorName } from '../theme';
 import { Card } from './Card';
@@ -27,13 +32,25 @@ const TOAST_CONFIG: ToastConfig = {
   info: (params) => renderToast(params, 'notifications', 'accentText'),
 };
 
+/** Each modal needs its own host. One that unmounts passes its visible toast to the next host. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const visibleToastRef = useRef<ToastShowParams>(null);
+
+  useEffect(
+    () => () => {
+      if (visibleToastRef.current) Toast.show(visibleToastRef.current);
+    },
+    [],
+  );
+
   return (
     <Toast
       config={TOAST_CONFIG}
       topOffset={insets.top + spacing.xs}
       visibilityTime={VISIBILITY_MS}
+      onShow={(params) => (visibleToastRef.current = params)}
+      onHide={() => (visibleToastRef.current = null)}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -33,12 +34,13 @@ export function ReportMap({ path }: { path: Coordinate[][] }) {
         navigationBarTranslucent
         onRequestClose={handleClose}
       >
-        <View style={mapStyle}>
+        {/* On Android, a modal is a separate window that the app's gesture root does not cover. */}
+        <GestureHandlerRootView style={mapStyle}>
           <MapView camera="fit" path={path} padding={insets} />
           <View style={[styles.closeButton, { top: insets.top + spacing.xs }]}>
             <IconButton icon="close" label="Close map" onPress={handleClose} />
           </View>
-        </View>
+        </GestureHandlerRootView>
       </Modal>
     </View>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
+  ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -14,6 +15,12 @@ import { logFailure } from '../../services/logFailure';
 import { radii, spacing, useTheme } from '../../theme';
 
 const HOLD_DURATION_MS = 1000;
+/** The fill shows the remaining hold time, so Reduce Motion must not skip it. */
+const HOLD_ANIMATION = {
+  duration: HOLD_DURATION_MS,
+  easing: Easing.linear,
+  reduceMotion: ReduceMotion.Never,
+};
 const RELEASE_DURATION_MS = 150;
 /** A tired runner's thumb slides further than the default of 10 points. */
 const MAX_SLIDE_DISTANCE = 48;
@@ -42,7 +49,7 @@ export function HoldToFinishButton({ isPrimary, onFinish }: HoldToFinishButtonPr
     .minDuration(HOLD_DURATION_MS)
     .maxDistance(MAX_SLIDE_DISTANCE)
     .onBegin(() => {
-      holdProgress.set(withTiming(1, { duration: HOLD_DURATION_MS, easing: Easing.linear }));
+      holdProgress.set(withTiming(1, HOLD_ANIMATION));
     })
     .onStart(handleFinish)
     .onFinalize(() => holdProgress.set(withTiming(0, { duration: RELEASE_DURATION_MS })));
@@ -55,6 +62,8 @@ export function HoldToFinishButton({ isPrimary, onFinish }: HoldToFinishButtonPr
         aria-label="Hold to finish"
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleFinish}
+        // VoiceOver's double tap does not send the `activate` action.
+        onAccessibilityTap={handleFinish}
         style={[
           styles.button,
           { backgroundColor: isPrimary ? colors.primary : colors.surfaceMuted },
