@@ -1,4 +1,5 @@
 /** Reads each emailed code from the dev server's mail stand-in, so the preview can show it. */
+import { createEmitter } from '../../services/createEmitter';
 import type { DeviceServices } from '../../services/device';
 
 type Fetch = DeviceServices['fetch'];
@@ -12,12 +13,12 @@ export interface SignInCodes {
 }
 
 export function watchSignInCodes(apiUrl: string, fetch: Fetch): SignInCodes {
-  const listeners = new Set<() => void>();
+  const emitter = createEmitter();
   let currentCode: string | null = null;
 
   function setCode(code: string | null): void {
     currentCode = code;
-    listeners.forEach((listener) => listener());
+    emitter.emit();
   }
 
   async function readCode(codeRequest: Request): Promise<string> {
@@ -36,9 +37,6 @@ export function watchSignInCodes(apiUrl: string, fetch: Fetch): SignInCodes {
       return response;
     },
     getCode: () => currentCode,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: emitter.subscribe,
   };
 }

@@ -1,4 +1,5 @@
 /** A push service that emits scripted messages on demand. */
+import { createEmitter } from '../../services/createEmitter';
 import type { PushMessage, PushService } from '../../services/device/push';
 
 const SCRIPTED_MESSAGES: PushMessage[] = [
@@ -7,16 +8,13 @@ const SCRIPTED_MESSAGES: PushMessage[] = [
 ];
 
 export function createPushStandIn() {
-  const listeners = new Set<(message: PushMessage) => void>();
+  const emitter = createEmitter<PushMessage>();
   let isRefused = false;
   let scriptIndex = 0;
 
   const service: PushService = {
     register: async () => (isRefused ? null : 'stand-in-push-token'),
-    onMessage(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    onMessage: emitter.subscribe,
   };
 
   const controls = {
@@ -26,7 +24,7 @@ export function createPushStandIn() {
     },
     /** Delivers `message`, or else the next scripted one. */
     emit(message = SCRIPTED_MESSAGES[scriptIndex++ % SCRIPTED_MESSAGES.length]) {
-      if (message && !isRefused) listeners.forEach((listener) => listener(message));
+      if (message && !isRefused) emitter.emit(message);
     },
   };
 

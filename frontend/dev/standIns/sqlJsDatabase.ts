@@ -2,6 +2,7 @@
 
 import initSqlJs, { type Database } from 'sql.js';
 
+import { createEmitter } from '../../services/createEmitter';
 import type { DatabaseService, SqlConnection, SqlValue } from '../../services/device/database';
 
 export type DatabaseSnapshot = ReadonlyMap<string, Uint8Array>;
@@ -19,7 +20,7 @@ export interface SqlJsDatabase extends DatabaseService {
 export function createSqlJsDatabase(snapshot: DatabaseSnapshot = new Map()): SqlJsDatabase {
   const closedFiles = new Map(snapshot);
   const openFiles = new Map<string, Database>();
-  const commitListeners = new Set<() => void>();
+  const commitEmitter = createEmitter();
   let isFailing = false;
 
   function assertWritable() {
@@ -43,7 +44,7 @@ export function createSqlJsDatabase(snapshot: DatabaseSnapshot = new Map()): Sql
       async execAsync(sql) {
         if (sql === 'COMMIT') assertWritable();
         file.exec(sql);
-        if (sql === 'COMMIT') commitListeners.forEach((listener) => listener());
+        if (sql === 'COMMIT') commitEmitter.emit();
       },
       async runAsync(sql, params) {
         assertWritable();
@@ -85,10 +86,7 @@ export function createSqlJsDatabase(snapshot: DatabaseSnapshot = new Map()): Sql
       }
       return files;
     },
-    onCommit(listener) {
-      commitListeners.add(listener);
-      return () => commitListeners.delete(listener);
-    },
+    onCommit: commitEmitter.subscribe,
     listFileNames: () => [...closedFiles.keys(), ...openFiles.keys()],
   };
 }

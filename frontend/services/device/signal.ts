@@ -1,3 +1,5 @@
+import { createEmitter } from '../createEmitter';
+
 /** A boolean state of the phone that can be read and observed. */
 export interface Signal {
   getValue(): boolean;
@@ -10,18 +12,15 @@ export interface WritableSignal extends Signal {
 }
 
 export function createSignal(initialValue: boolean): WritableSignal {
-  const listeners = new Set<(value: boolean) => void>();
+  const emitter = createEmitter<boolean>();
   let currentValue = initialValue;
   return {
     getValue: () => currentValue,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: emitter.subscribe,
     setValue(value) {
       if (value === currentValue) return;
       currentValue = value;
-      listeners.forEach((listener) => listener(value));
+      emitter.emit(value);
     },
   };
 }

@@ -34,7 +34,7 @@ const TRACKING_OPTIONS: Location.LocationTaskOptions = {
   },
 };
 
-function toFix({ timestamp, coords }: Location.LocationObject): LocationFix {
+function convertLocation({ timestamp, coords }: Location.LocationObject): LocationFix {
   // iOS marks an invalid altitude with a negative accuracy.
   const hasAltitude = (coords.altitudeAccuracy ?? 0) >= 0;
   return {
@@ -75,7 +75,7 @@ export function createPhoneLocation(): LocationService {
   defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, async ({ data, error }) => {
     // iOS reports a lost signal as an error without data, and keeps the task running.
     if (error) return;
-    await fixHandler?.(data.locations.map(toFix));
+    await fixHandler?.(data.locations.map(convertLocation));
   });
 
   return {
@@ -98,7 +98,7 @@ export function createPhoneLocation(): LocationService {
     },
     async watchPosition(listener) {
       const subscription = await Location.watchPositionAsync(PRECISE_UPDATES, (location) =>
-        listener(toFix(location)),
+        listener(convertLocation(location)),
       );
       return () => subscription.remove();
     },
