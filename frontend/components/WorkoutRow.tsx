@@ -17,6 +17,8 @@ import { SyncMark } from './SyncMark';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface WorkoutRowProps extends AccessibilityProps {
   workout: StoredWorkout;
   units: DistanceUnit;
@@ -32,7 +34,9 @@ function formatDetails(workout: StoredWorkout, units: DistanceUnit, today: Local
     formatRelativeDate(getLocalDate(startedAtMs, utcOffsetMin), today),
     ...(distanceM ? [formatDistance(distanceM, units)] : []),
     type === 'run' ? formatDuration(durationSec) : formatMinutes(durationSec),
-  ].join(' · ');
+  ]
+    .map((detail) => detail.replaceAll(' ', NO_BREAK_SPACE))
+    .join(' · ');
 }
 
 export function WorkoutRow({ workout, units, today, onRetry, ...props }: WorkoutRowProps) {

@@ -60,6 +60,10 @@ function showToast(type: 'error' | 'success' | 'info', title: string, body?: str
   AccessibilityInfo.announceForAccessibility(body ? `${title}. ${body}` : title);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 export function showErrorToast(message: string): void {
   showToast('error', message);
 }

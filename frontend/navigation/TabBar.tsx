@@ -21,7 +21,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
     function handlePress() {
       navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-      navigation.navigate(route.name);
+      navigation.navigate(route.name, route.params);
     }
 
     return (

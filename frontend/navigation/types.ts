@@ -2,9 +2,11 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { WorkoutFilter } from '../services/database/workouts';
+
 export type TabParamList = {
   Home: undefined;
-  History: undefined;
+  History: { filter: WorkoutFilter } | undefined;
   Routes: undefined;
   Beers: { venueId?: string } | undefined;
 };

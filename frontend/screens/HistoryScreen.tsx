@@ -6,7 +6,6 @@ import { Screen } from '../components/Screen';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { TabHeader } from '../components/TabHeader';
 import type { TabScreenProps } from '../navigation/types';
-import type { WorkoutFilter } from '../services/database/workouts';
 import { spacing } from '../theme';
 import { AddMenuSheet } from './history/AddMenuSheet';
 import { HistoryList } from './history/HistoryList';
@@ -17,8 +16,8 @@ const FILTER_OPTIONS = [
   { value: 'machines', label: 'Machines' },
 ] as const;
 
-export function HistoryScreen({ navigation }: TabScreenProps<'History'>) {
-  const [filter, setFilter] = useState<WorkoutFilter>('all');
+export function HistoryScreen({ navigation, route }: TabScreenProps<'History'>) {
+  const filter = route.params?.filter ?? 'all';
   const [isAddMenuVisible, setIsAddMenuVisible] = useState(false);
 
   return (
@@ -41,7 +40,7 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>) {
           label="Show"
           options={FILTER_OPTIONS}
           value={filter}
-          onChange={setFilter}
+          onChange={(newFilter) => navigation.setParams({ filter: newFilter })}
         />
       </View>
       {/* The key starts each filter's list at its top. */}

@@ -1,6 +1,6 @@
 /** Waits for GPS, and takes an optional route and goal, before a run starts. */
 
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../components/Button';
@@ -19,6 +19,7 @@ import { useIsForegroundOnly } from '../hooks/useIsForegroundOnly';
 import { useLocationPermission } from '../hooks/useLocationPermission';
 import { useRunClockValue } from '../hooks/useRunClockValue';
 import { useRunCommand } from '../hooks/useRunCommand';
+import { useRunStatus } from '../hooks/useRunStatus';
 import { useWatchedFix } from '../hooks/useWatchedFix';
 import type { RootScreenProps } from '../navigation/types';
 import { spacing } from '../theme';
@@ -56,15 +57,18 @@ function RunSetup({ navigation, route, hasPermission }: RunSetupProps) {
   const position = (fix?.accuracyM ?? 0) > 0 ? fix : null;
   const isReady = isSignalUsable(signal);
 
+  // The status decides, not the command's result: the second of two quick taps fails.
+  const hasStarted = useRunStatus() !== 'idle';
+  useEffect(() => {
+    if (hasStarted) navigation.replace('LiveRun');
+  }, [hasStarted, navigation]);
+
   function handleStart() {
-    runCommand(
-      async (recorder) => {
-        await recorder.start({ routeId, goal });
-        // Gives Live run a position at once. A fix from before the start adds no distance.
-        if (fix) await recorder.addFixes([fix]);
-      },
-      { onSuccess: () => navigation.replace('LiveRun') },
-    );
+    runCommand(async (recorder) => {
+      await recorder.start({ routeId, goal });
+      // Gives Live run a position at once. A fix from before the start adds no distance.
+      if (fix) await recorder.addFixes([fix]);
+    });
   }
 
   return (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
-import { showErrorToast, showSuccessToast } from '../../components/toast';
+import { hideToast, showErrorToast, showSuccessToast } from '../../components/toast';
 import { extractSignInCode, SIGN_IN_CODE_LENGTH } from '../../domain/signIn';
 import { useRequestCode, useVerifyCode } from '../../hooks/useSession';
 import { fonts, spacing } from '../../theme';
@@ -26,6 +26,7 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps) {
   const [isIncomplete, setIsIncomplete] = useState(false);
 
   function submitCode(submittedCode: string) {
+    hideToast();
     if (submittedCode.length < SIGN_IN_CODE_LENGTH) setIsIncomplete(true);
     else verifyCode.mutate({ email, code: submittedCode }, { onError: showSignInError });
   }

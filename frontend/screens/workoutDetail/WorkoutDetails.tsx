@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Divider } from '../../components/Divider';
 import { ListRow } from '../../components/ListRow';
+import { ProgressBar } from '../../components/ProgressBar';
 import { formatClockTime, formatLocalDate, getLocalDate } from '../../domain/calendar';
 import type { Workout } from '../../domain/models';
 import { useExportRunGpx } from '../../hooks/useExportGpx';
 import { useHealthPermission } from '../../hooks/useHealthPermission';
 import { useSavedRoute } from '../../hooks/useRoutes';
-import { useTheme } from '../../theme';
 
 interface WorkoutDetailsProps {
   workout: Workout;
@@ -19,7 +19,6 @@ interface WorkoutDetailsProps {
 /** Where the workout and its calories came from, and the rarely used actions. */
 export function WorkoutDetails({ workout, onDelete }: WorkoutDetailsProps) {
   const { startedAtMs, endedAtMs, utcOffsetMin } = workout;
-  const { colors } = useTheme();
   const { storeName } = useHealthPermission();
   const { data: savedRoute } = useSavedRoute(workout.routeId);
   const gpxExport = useExportRunGpx();
@@ -61,13 +60,9 @@ export function WorkoutDetails({ workout, onDelete }: WorkoutDetailsProps) {
           icon="download-outline"
           title="Export GPX"
           onPress={gpxExport.isPending ? undefined : () => gpxExport.mutate(workout)}
-          trailing={
-            gpxExport.isPending ? (
-              <ActivityIndicator aria-label="Exporting" color={colors.accentText} />
-            ) : undefined
-          }
         />
       )}
+      {gpxExport.isPending && <ProgressBar value={gpxExport.progress} label="Exporting" />}
       <ListRow
         icon="trash-outline"
         title="Delete workout"
