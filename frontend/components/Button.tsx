@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xxs,
+    paddingVertical: spacing.xs,
   },
   small: { minHeight: TOUCH_TARGET, borderRadius: radii.sm },
   regular: { minHeight: 52, borderRadius: radii.md },

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radii, shadows, spacing, useTheme } from '../theme';
+import { radii, shadows, spacing, useIsLargeText, useTheme } from '../theme';
 import { FieldFrame } from './FieldFrame';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -27,6 +27,8 @@ export function SegmentedControl<Value extends string | number>({
   hint,
 }: SegmentedControlProps<Value>) {
   const { colors } = useTheme();
+  // Large labels need segments as wide as their text.
+  const flexBasis = useIsLargeText() ? 'auto' : 0;
   const selectedStyle = { backgroundColor: colors.surfaceRaised, ...shadows.floating };
 
   return (
@@ -44,7 +46,7 @@ export function SegmentedControl<Value extends string | number>({
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
-              style={[styles.segment, isSelected && selectedStyle]}
+              style={[styles.segment, { flexBasis }, isSelected && selectedStyle]}
             >
               <Text
                 variant="label"
@@ -63,9 +65,9 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: TRACK_PADDING, borderRadius: radii.sm },
+  track: { flexDirection: 'row', flexWrap: 'wrap', padding: TRACK_PADDING, borderRadius: radii.sm },
   segment: {
-    flex: 1,
+    flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: spacing.xxs,
     borderRadius: radii.sm - TRACK_PADDING,

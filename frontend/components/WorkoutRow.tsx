@@ -9,15 +9,14 @@ import {
 } from '../domain/format';
 import type { DistanceUnit, StoredWorkout } from '../domain/models';
 import { spacing } from '../theme';
-import { BeerBadge } from './BeerBadge';
+import { BadgedText } from './BadgedText';
 import { Button } from './Button';
+import { DetailLine } from './DetailLine';
 import { IconTile } from './IconTile';
 import { PathThumbnail } from './PathThumbnail';
 import { SyncMark } from './SyncMark';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 interface WorkoutRowProps extends AccessibilityProps {
   workout: StoredWorkout;
@@ -28,15 +27,13 @@ interface WorkoutRowProps extends AccessibilityProps {
   onRetry?: () => void;
 }
 
-function formatDetails(workout: StoredWorkout, units: DistanceUnit, today: LocalDate): string {
+function listDetails(workout: StoredWorkout, units: DistanceUnit, today: LocalDate): string[] {
   const { type, startedAtMs, utcOffsetMin, distanceM, durationSec } = workout;
   return [
     formatRelativeDate(getLocalDate(startedAtMs, utcOffsetMin), today),
     ...(distanceM ? [formatDistance(distanceM, units)] : []),
     type === 'run' ? formatDuration(durationSec) : formatMinutes(durationSec),
-  ]
-    .map((detail) => detail.replaceAll(' ', NO_BREAK_SPACE))
-    .join(' · ');
+  ];
 }
 
 export function WorkoutRow({ workout, units, today, onRetry, ...props }: WorkoutRowProps) {
@@ -48,14 +45,11 @@ export function WorkoutRow({ workout, units, today, onRetry, ...props }: Workout
         ) : (
           <IconTile icon={workout.type} />
         )}
-        <View style={styles.texts}>
+        <BadgedText beers={workout.beersEarned}>
           <Text variant="bodyStrong">{formatWorkoutTitle(workout)}</Text>
-          <Text variant="caption" color="textMuted">
-            {formatDetails(workout, units, today)}
-          </Text>
+          <DetailLine details={listDetails(workout, units, today)} />
           <SyncMark status={workout.syncStatus} />
-        </View>
-        <BeerBadge beers={workout.beersEarned} />
+        </BadgedText>
       </Touchable>
       {workout.syncStatus === 'failed' && onRetry && (
         <Button
@@ -73,6 +67,5 @@ export function WorkoutRow({ workout, units, today, onRetry, ...props }: Workout
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
-  texts: { flex: 1 },
   retry: { marginBottom: spacing.sm },
 });

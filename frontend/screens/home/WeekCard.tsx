@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BeerGlassRow } from '../../components/BeerGlassRow';
 import { BeerTotal } from '../../components/BeerTotal';
 import { Card } from '../../components/Card';
+import { DetailLine } from '../../components/DetailLine';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { Skeleton } from '../../components/Skeleton';
@@ -24,14 +25,13 @@ function sumField(days: DayTotal[], field: Exclude<keyof DayTotal, 'localDate'>)
   return days.reduce((sum, day) => sum + day[field], 0);
 }
 
-function formatWeekDetails(days: DayTotal[], units: DistanceUnit): string {
-  if (days.length === 0) return 'Your week starts with one workout';
+function listWeekDetails(days: DayTotal[], units: DistanceUnit): string[] {
   const distanceM = sumField(days, 'distanceM');
   return [
     formatCount(sumField(days, 'workoutCount'), 'workout'),
     ...(distanceM > 0 ? [formatDistance(distanceM, units)] : []),
     `${formatInteger(sumField(days, 'calories'))} kcal`,
-  ].join(' · ');
+  ];
 }
 
 export function WeekCard({ onPress }: { onPress: () => void }) {
@@ -76,9 +76,13 @@ export function WeekCard({ onPress }: { onPress: () => void }) {
               <BeerTotal beers={beers} />
               <BeerGlassRow beers={beers} height={width < NARROW_SCREEN_WIDTH ? 28 : 44} />
             </View>
-            <Text variant="caption" color="textMuted">
-              {formatWeekDetails(days, units)}
-            </Text>
+            {days.length > 0 ? (
+              <DetailLine details={listWeekDetails(days, units)} />
+            ) : (
+              <Text variant="caption" color="textMuted">
+                Your week starts with one workout
+              </Text>
+            )}
           </>
         )}
         <DayBars weekStart={weekStart} today={today} days={days} />
@@ -94,6 +98,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    columnGap: spacing.sm,
   },
   link: { flexDirection: 'row', alignItems: 'center' },
   skeletons: { gap: spacing.sm, paddingTop: spacing.sm },

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { BeerBadge } from '../../components/BeerBadge';
+import { BadgedText } from '../../components/BadgedText';
+import { DetailLine } from '../../components/DetailLine';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
@@ -23,10 +24,6 @@ interface HealthImportRowProps {
   selection?: { isSelected: boolean; onToggle: () => void };
 }
 
-function preventLineBreaks(text: string): string {
-  return text.replace(/ /g, '\u00A0');
-}
-
 export function HealthImportRow({ item: { action, workout }, selection }: HealthImportRowProps) {
   const { units } = useProfile();
   const { today } = useCalendar();
@@ -40,21 +37,18 @@ export function HealthImportRow({ item: { action, workout }, selection }: Health
   const content = (
     <>
       <IconTile icon={workout.type} size={44} />
-      <View style={styles.texts}>
+      <BadgedText beers={workout.beersEarned}>
         <Text variant="bodyStrong">{formatWorkoutTitle(workout)}</Text>
         <Text variant="caption" color="textMuted">
           {formatStartTime(workout, today)}
         </Text>
-        <Text variant="caption" color="textMuted">
-          {totals.map(preventLineBreaks).join(' · ')}
-        </Text>
+        <DetailLine details={totals} />
         {action === 'updateCalories' && (
           <Text variant="label" color="accentText">
             Updates your entry
           </Text>
         )}
-      </View>
-      <BeerBadge beers={workout.beersEarned} />
+      </BadgedText>
     </>
   );
 
@@ -73,6 +67,5 @@ export function HealthImportRow({ item: { action, workout }, selection }: Health
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
-  texts: { flex: 1, marginLeft: spacing.xxs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
 });
