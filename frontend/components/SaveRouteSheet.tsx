@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import type { Coordinate, Route } from '../domain/models';
 import { encodePolyline, MAX_ROUTE_VERTICES, simplifyPath } from '../domain/polyline';
 import { useRouteNameForm } from '../hooks/useRouteNameForm';
@@ -26,6 +28,8 @@ export function SaveRouteSheet({
 }: SaveRouteSheetProps) {
   const form = useRouteNameForm(defaultName);
   const createRoute = useCreateRoute();
+  // `isPending` arrives a render too late to stop a double tap.
+  const isSavingRef = useRef(false);
 
   function handleSaved(route: Route) {
     form.reset();
@@ -35,10 +39,12 @@ export function SaveRouteSheet({
   }
 
   function handleSubmit(name: string) {
+    if (isSavingRef.current) return;
+    isSavingRef.current = true;
     const polyline = encodePolyline(simplifyPath(path, MAX_ROUTE_VERTICES));
     createRoute.mutate(
       { name, polyline, distanceM: Math.round(distanceM) },
-      { onSuccess: handleSaved },
+      { onSuccess: handleSaved, onSettled: () => (isSavingRef.current = false) },
     );
   }
 

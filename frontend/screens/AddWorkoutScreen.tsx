@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 
 import { useProfile } from '../contexts/ProfileContext';
 import { useServices } from '../contexts/ServicesContext';
@@ -13,6 +14,8 @@ export function AddWorkoutScreen({ navigation }: RootScreenProps<'AddWorkout'>) 
   const { clock } = useServices().device;
   const snapshot = createProfileSnapshot(useProfile(), clock.getNowMs());
   const createWorkout = useCreateWorkout();
+  // One id for the form, so that a double tap on Save stores one workout.
+  const [workoutId] = useState(randomUUID);
 
   return (
     <MachineForm
@@ -20,7 +23,7 @@ export function AddWorkoutScreen({ navigation }: RootScreenProps<'AddWorkout'>) 
       snapshot={snapshot}
       saveStatus={createWorkout.status}
       onSubmit={(entry) =>
-        createWorkout.mutate({ workout: createMachineWorkout(randomUUID(), entry, snapshot) })
+        createWorkout.mutate({ workout: createMachineWorkout(workoutId, entry, snapshot) })
       }
       onSaved={() => navigation.popTo('Tabs', FULL_HISTORY)}
     />

@@ -80,7 +80,10 @@ export function HistoryRow({ workout, today, isFirst, isLast, onDelete }: Histor
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={handleDelete}
         />
-        {!isLast && <Divider />}
+        {/* It keeps its height when hidden: the list ignores a 1-point change of a reused row. */}
+        <View style={isLast && styles.hidden}>
+          <Divider />
+        </View>
       </Swipeable>
     </View>
   );
@@ -90,6 +93,7 @@ const styles = StyleSheet.create({
   row: { overflow: 'hidden' },
   firstRow: { borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg },
   lastRow: { borderBottomLeftRadius: radii.lg, borderBottomRightRadius: radii.lg },
+  hidden: { opacity: 0 },
   content: { paddingHorizontal: spacing.md },
   action: { width: ACTION_WIDTH },
   deleteButton: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },
