@@ -2,10 +2,11 @@
 
 import type { BestEfforts, Workout } from './models';
 import { createTimeInterpolator, getTimelineDistanceM, type TimelineSample } from './timeline';
+import { METRES_PER_UNIT } from './units';
 
 export const EFFORT_DISTANCES_M: Record<keyof BestEfforts, number> = {
   best1kSec: 1_000,
-  bestMileSec: 1_609.344,
+  bestMileSec: METRES_PER_UNIT.mi,
   best5kSec: 5_000,
   best10kSec: 10_000,
   bestHalfMarathonSec: 21_097.5,

@@ -70,7 +70,8 @@ it('lists one effort that two apps recorded once, from the record with calories'
   expect(items.map(({ healthWorkout }) => healthWorkout.id)).toEqual(['watch']);
 });
 
-it.each([
+it.each<[string, Partial<HealthWorkout>]>([
+  ['whose estimate is over 100,000 kcal', { type: 'run', durationSec: 720_000, calories: null }],
   ['under a minute', { durationSec: 59 }],
   ['on a machine for over 600 minutes', { durationSec: 36_001 }],
   ['on a machine over 200 km', { distanceM: 200_001 }],

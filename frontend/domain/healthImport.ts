@@ -3,12 +3,11 @@ import { calculateBeersEarned } from './beers';
 import { calculateMachineCalories, calculateRunCalories } from './calories';
 import { getUtcOffsetMin } from './calendar';
 import { getTimeRange, isMostlyWithin, isSameEffort, type HealthWorkout } from './health';
-import type { ProfileSnapshot, Workout } from './models';
+import { MAX_MACHINE_DISTANCE_M, MAX_MACHINE_DURATION_MIN } from './machineWorkout';
+import { UNTRACKED_WORKOUT_FIELDS, type ProfileSnapshot, type Workout } from './models';
+import { isWithinServerLimits } from './serverLimits';
 
 const MIN_DURATION_SEC = 60;
-const MAX_MACHINE_DURATION_SEC = 600 * 60;
-const MAX_MACHINE_DISTANCE_M = 200_000;
-const MAX_CALORIES = 100_000;
 
 export interface HealthImportItem {
   /**
@@ -22,12 +21,13 @@ export interface HealthImportItem {
 }
 
 /** False for an accidental start, a timer left running, or totals that the server would refuse. */
-function isImportable({ type, durationSec, distanceM, calories }: HealthWorkout): boolean {
+function isImportable(healthWorkout: HealthWorkout, snapshot: ProfileSnapshot): boolean {
+  const { type, durationSec, distanceM } = healthWorkout;
   const isWithinMachineLimits =
-    durationSec <= MAX_MACHINE_DURATION_SEC && (distanceM ?? 0) <= MAX_MACHINE_DISTANCE_M;
+    durationSec <= MAX_MACHINE_DURATION_MIN * 60 && (distanceM ?? 0) <= MAX_MACHINE_DISTANCE_M;
   return (
     durationSec >= MIN_DURATION_SEC &&
-    (calories ?? 0) <= MAX_CALORIES &&
+    isWithinServerLimits(createWorkout(healthWorkout, snapshot)) &&
     (type === 'run' || isWithinMachineLimits)
   );
 }
@@ -69,18 +69,8 @@ function createWorkout(healthWorkout: HealthWorkout, snapshot: ProfileSnapshot):
     calories,
     caloriesSource: healthWorkout.calories === null ? 'computed' : 'health',
     beersEarned: calculateBeersEarned(calories, snapshot.beerKcalSnapshot),
-    elevationGainM: null,
-    avgHr: null,
-    maxHr: null,
-    best1kSec: null,
-    bestMileSec: null,
-    best5kSec: null,
-    best10kSec: null,
-    bestHalfMarathonSec: null,
-    routeId: null,
     notes: null,
-    previewPolylines: [],
-    pointCount: 0,
+    ...UNTRACKED_WORKOUT_FIELDS,
   };
 }
 
@@ -116,7 +106,7 @@ export function planHealthImport(
   storedWorkouts: Workout[],
   snapshot: ProfileSnapshot,
 ): HealthImportItem[] {
-  return removeDuplicates(healthWorkouts.filter(isImportable))
+  return removeDuplicates(healthWorkouts.filter((workout) => isImportable(workout, snapshot)))
     .sort((a, b) => b.startMs - a.startMs)
     .map((healthWorkout) => planWorkoutImport(healthWorkout, storedWorkouts, snapshot));
 }

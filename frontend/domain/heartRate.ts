@@ -41,15 +41,20 @@ export function summariseHeartRate(
   samples: HeartRateSample[],
   intervals: TimeRange[],
 ): HeartRateSummary | null {
-  const values = samples
+  const valuesBpm = samples
     .filter(isPlausible)
     .filter(({ timestampMs }) =>
       intervals.some(({ startMs, endMs }) => timestampMs >= startMs && timestampMs <= endMs),
     )
     .map(({ bpm }) => bpm);
-  if (values.length === 0) return null;
+  return summariseBpm(valuesBpm);
+}
+
+/** Whole numbers, or null without values. */
+export function summariseBpm(valuesBpm: readonly number[]): HeartRateSummary | null {
+  if (valuesBpm.length === 0) return null;
   return {
-    avgHr: Math.round(values.reduce((sum, bpm) => sum + bpm) / values.length),
-    maxHr: values.reduce((max, bpm) => Math.max(max, bpm)),
+    avgHr: Math.round(valuesBpm.reduce((sum, bpm) => sum + bpm) / valuesBpm.length),
+    maxHr: Math.round(valuesBpm.reduce((max, bpm) => Math.max(max, bpm))),
   };
 }

@@ -35,6 +35,7 @@ test.each([
 
 test.each([
   ['startedAtMs', NOW_MS + 60_000],
+  ['startedAtMs', Date.UTC(1899, 0, 14)],
   ['durationMin', '0'],
   ['durationMin', '601'],
   ['distance', '125'],

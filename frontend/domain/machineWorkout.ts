@@ -6,6 +6,7 @@ import { getUtcOffsetMin } from './calendar';
 import { calculateMachineCalories } from './calories';
 import {
   MACHINE_TYPES,
+  UNTRACKED_WORKOUT_FIELDS,
   type DistanceUnit,
   type MachineType,
   type ProfileSnapshot,
@@ -16,12 +17,16 @@ import { createNumberSchema, createOptionalNumberSchema, formatNumberInput } fro
 import { notesSchema } from './text';
 import { convertMetresToUnit, convertUnitToMetres } from './units';
 
-const MAX_DISTANCE_M = 200_000;
+export const MAX_MACHINE_DISTANCE_M = 200_000;
+export const MAX_MACHINE_DURATION_MIN = 600;
+
+/** The date picker reaches years that the server refuses. */
+const MIN_START_MS = Date.UTC(1980, 0, 1);
 
 export const durationMinSchema = createNumberSchema({
   min: 1,
-  max: 600,
-  message: 'Enter a time between 1 and 600 minutes.',
+  max: MAX_MACHINE_DURATION_MIN,
+  message: `Enter a time between 1 and ${MAX_MACHINE_DURATION_MIN} minutes.`,
 });
 
 export const typedCaloriesSchema = createOptionalNumberSchema({
@@ -32,13 +37,14 @@ export const typedCaloriesSchema = createOptionalNumberSchema({
 });
 
 export function createMachineSchema(unit: DistanceUnit, getNowMs: () => number) {
-  const maxDistance = convertMetresToUnit(MAX_DISTANCE_M, unit);
+  const maxDistance = convertMetresToUnit(MAX_MACHINE_DISTANCE_M, unit);
   return z.object({
     type: z.enum(MACHINE_TYPES),
     /** Null until a start is picked, which means that the workout has just ended. */
     startedAtMs: z
       .number()
       .nullable()
+      .refine((ms) => ms === null || ms >= MIN_START_MS, 'Pick a more recent start.')
       .refine((ms) => ms === null || ms <= getNowMs(), 'Pick a start that has passed.'),
     durationMin: durationMinSchema,
     distance: createOptionalNumberSchema({
@@ -131,17 +137,7 @@ export function createMachineWorkout(
     ...calculateMachineEnergy(entry, snapshot),
     ...snapshot,
     notes: entry.notes,
-    elevationGainM: null,
-    avgHr: null,
-    maxHr: null,
-    routeId: null,
-    previewPolylines: [],
-    pointCount: 0,
-    best1kSec: null,
-    bestMileSec: null,
-    best5kSec: null,
-    best10kSec: null,
-    bestHalfMarathonSec: null,
+    ...UNTRACKED_WORKOUT_FIELDS,
   };
 }
 

@@ -103,6 +103,21 @@ export interface Workout extends ProfileSnapshot, BestEfforts {
   pointCount: number;
 }
 
+/** The values of a workout without a track or heart rate samples. */
+export const UNTRACKED_WORKOUT_FIELDS = {
+  elevationGainM: null,
+  avgHr: null,
+  maxHr: null,
+  best1kSec: null,
+  bestMileSec: null,
+  best5kSec: null,
+  best10kSec: null,
+  bestHalfMarathonSec: null,
+  routeId: null,
+  previewPolylines: [] as string[],
+  pointCount: 0,
+} satisfies Partial<Workout>;
+
 /** The fields that can change after a workout is saved. */
 export type WorkoutChanges = Partial<
   Pick<

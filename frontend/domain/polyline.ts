@@ -3,6 +3,7 @@
 import polyline from '@mapbox/polyline';
 import simplify from 'simplify-js';
 
+import { calculateMetresPerLonDegree, METRES_PER_LAT_DEGREE, wrapLongitude } from './geo';
 import type { Coordinate } from './models';
 
 export const MAX_PREVIEW_VERTICES = 100;
@@ -10,7 +11,6 @@ export const MAX_MAP_VERTICES = 2_000;
 export const MAX_ROUTE_VERTICES = 10_000;
 export const MAX_TRACK_POINTS = 100_000;
 
-const METRES_PER_DEGREE = 111_195;
 const INITIAL_TOLERANCE_M = 0.5;
 const TOLERANCE_GROWTH_FACTOR = 1.5;
 /** A tolerance above this fraction of the path's extent would collapse repeated laps to a point. */
@@ -56,7 +56,7 @@ export function splitIntoSegments<Point extends { segmentIndex: number }>(
 /** Makes longitudes continuous across the antimeridian. The results may lie outside ±180. */
 export function unwrapLongitudes(coordinates: readonly Coordinate[]): Coordinate[] {
   const referenceLon = coordinates[0]?.lon ?? 0;
-  return coordinates.map(({ lat, lon }) => ({ lat, lon: unwrapLongitude(lon, referenceLon) }));
+  return coordinates.map(({ lat, lon }) => ({ lat, lon: wrapLongitude(lon, referenceLon) }));
 }
 
 /** Returns at most `maxVertices` of the given points, the first and the last among them. */
@@ -95,10 +95,6 @@ export function simplifySegments<Point extends Coordinate>(
   return sampleLines(lines, maxVertices).map((line) => line.map((vertex) => vertex.point));
 }
 
-function unwrapLongitude(lon: number, referenceLon: number): number {
-  return lon - 360 * Math.round((lon - referenceLon) / 360);
-}
-
 function countVertices(lines: readonly (readonly unknown[])[]): number {
   return lines.reduce((count, line) => count + line.length, 0);
 }
@@ -107,10 +103,10 @@ function projectPoints<Point extends Coordinate>(
   points: readonly Point[],
   origin: Coordinate,
 ): Vertex<Point>[] {
-  const metresPerLonDegree = METRES_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180);
+  const metresPerLonDegree = calculateMetresPerLonDegree(origin.lat);
   return points.map((point) => ({
-    x: (unwrapLongitude(point.lon, origin.lon) - origin.lon) * metresPerLonDegree,
-    y: (point.lat - origin.lat) * METRES_PER_DEGREE,
+    x: (wrapLongitude(point.lon, origin.lon) - origin.lon) * metresPerLonDegree,
+    y: (point.lat - origin.lat) * METRES_PER_LAT_DEGREE,
     point,
   }));
 }

@@ -1,5 +1,5 @@
 /** Removes the parts of a path that would show where a run started or finished. */
-import { calculateDistanceM } from './geo';
+import { calculateMetresPerLonDegree, METRES_PER_LAT_DEGREE } from './geo';
 import type { Coordinate } from './models';
 import { unwrapLongitudes } from './polyline';
 
@@ -12,12 +12,6 @@ const HIDDEN_RADIUS_M = 200;
  */
 const GRID_SIZE_M = 100;
 const ZONE_RADIUS_M = HIDDEN_RADIUS_M + GRID_SIZE_M * Math.SQRT1_2;
-
-const METRES_PER_LAT_DEGREE = calculateDistanceM({ lat: 0, lon: 0 }, { lat: 1, lon: 0 });
-
-function calculateMetresPerLonDegree(lat: number): number {
-  return METRES_PER_LAT_DEGREE * Math.cos((lat * Math.PI) / 180);
-}
 
 function snapToGrid(coordinate: Coordinate): Coordinate {
   const latStep = GRID_SIZE_M / METRES_PER_LAT_DEGREE;

@@ -6,6 +6,7 @@ import {
   formatLocalDate,
   formatWeekTitle,
   getWeekStart,
+  getYear,
   type LocalDate,
 } from './calendar';
 
@@ -68,7 +69,7 @@ function getPeriodStart(
   offset: number,
   { today, firstWeekday }: Calendar,
 ): LocalDate {
-  const year = Number(today.slice(0, 4));
+  const year = getYear(today);
   switch (period) {
     case 'week':
       return addLocalDays(getWeekStart(today, firstWeekday), -offset * DAYS_PER_WEEK);

@@ -38,7 +38,7 @@ export function getLastTransitionMs({ phase, closedIntervals }: ActiveRun): numb
 }
 
 /** The unpaused time, less any trimmed part. An open interval ends at `openEndMs`. */
-export function getActiveIntervals(run: ActiveRun, openEndMs = Infinity): ActiveInterval[] {
+export function getRunIntervals(run: ActiveRun, openEndMs = Infinity): ActiveInterval[] {
   const { phase, closedIntervals } = run;
   if (phase.status === 'recording') {
     const endMs = Math.max(phase.sinceMs, openEndMs);
@@ -53,13 +53,13 @@ export function getActiveIntervals(run: ActiveRun, openEndMs = Infinity): Active
 }
 
 export function calculateElapsedSec(run: ActiveRun, nowMs: number): number {
-  return Math.round(sumIntervalsMs(getActiveIntervals(run, nowMs)) / 1000);
+  return Math.round(sumIntervalsMs(getRunIntervals(run, nowMs)) / 1000);
 }
 
 /** On a run that is already paused, only the reason changes. */
 export function pauseRun(run: ActiveRun, atMs: number, reason: PauseReason): ActiveRun {
   const closedIntervals =
-    run.phase.status === 'recording' ? getActiveIntervals(run, atMs) : run.closedIntervals;
+    run.phase.status === 'recording' ? getRunIntervals(run, atMs) : run.closedIntervals;
   return { ...run, closedIntervals, phase: { status: 'paused', reason } };
 }
 

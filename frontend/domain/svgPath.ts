@@ -1,3 +1,4 @@
+import { wrapLongitude } from './geo';
 import type { Coordinate } from './models';
 
 interface Square {
@@ -20,7 +21,7 @@ export function createSvgPath(segments: Coordinate[][], { size, padding }: Squar
   const projectedSegments = segments.map((segment) =>
     segment.map(({ lat, lon }) => ({
       // The offset wraps to ±180°, so a path across the antimeridian stays in one piece.
-      x: (((lon - origin.lon + 540) % 360) - 180) * lonScale,
+      x: wrapLongitude(lon - origin.lon) * lonScale,
       y: origin.lat - lat,
     })),
   );

@@ -3,6 +3,7 @@
 import { MIN_MOVING_SPEED_KMH } from './calories';
 import { calculateDistanceM, calculateSpeedKmh } from './geo';
 import type { LocationFix } from './models';
+import type { ActiveInterval } from './track';
 import { isAccurateFix, MAX_SPEED_KMH } from './trackFilter';
 
 const MIN_IDLE_TAIL_MS = 5 * 60_000;
@@ -16,11 +17,6 @@ const MIN_RUNNING_SPEED_KMH = 7;
 const MIN_DISPLACEMENT_M = 60;
 
 type Motion = 'standing' | 'onFoot' | 'driving';
-
-interface Interval {
-  startMs: number;
-  endMs: number;
-}
 
 interface Step {
   from: LocationFix;
@@ -43,7 +39,7 @@ interface Period {
  */
 export function findForgottenFinishMs(
   fixes: readonly LocationFix[],
-  activeIntervals: readonly Interval[],
+  activeIntervals: readonly ActiveInterval[],
 ): number | null {
   const runningEndMs = findRunningEndMs(groupSteps(createSteps(fixes, activeIntervals)));
   if (runningEndMs === null) {
@@ -57,7 +53,10 @@ export function findForgottenFinishMs(
 }
 
 /** Steps of at least `STEP_MS`, none across a pause. */
-function createSteps(fixes: readonly LocationFix[], activeIntervals: readonly Interval[]): Step[] {
+function createSteps(
+  fixes: readonly LocationFix[],
+  activeIntervals: readonly ActiveInterval[],
+): Step[] {
   const accurateFixes = fixes
     .filter(isAccurateFix)
     .sort((left, right) => left.timestampMs - right.timestampMs);

@@ -12,6 +12,7 @@ type GpxErrorCode =
   | 'otherSport'
   | 'tooFast'
   | 'tooShort'
+  | 'tooLong'
   | 'severalRuns';
 
 export class GpxError extends Error {

@@ -234,6 +234,12 @@ describe('a route', () => {
 
 describe('refusals', () => {
   const nextDayFixes = createFixes({ durationSec: 600, startMs: START_MS + 86_400_000 });
+  // 200 hours at 3.6 km/h would be 134,400 kcal.
+  const trekFixes = createFixes({ durationSec: 200, speedMps: 3600 }).map((fix, hour) => ({
+    ...fix,
+    timestampMs: START_MS + hour * 3_600_000,
+  }));
+  const poleToPolePoints = [89, -89, 89, -89, 89, -89, 89].map((lat) => ({ lat, lon: 0 }));
 
   test.each([
     ['notGpx', 'an empty file', ''],
@@ -245,6 +251,8 @@ describe('refusals', () => {
     ['otherSport', 'a declared ride', buildGpx([FIXES], { type: 'cycling' })],
     ['tooFast', 'an undeclared ride', buildGpx([createFixes({ durationSec: 600, speedMps: 6.5 })])],
     ['tooShort', 'a run of 40 s', buildGpx([FIXES.slice(0, 41)])],
+    ['tooLong', 'a run over 100,000 kcal', buildGpx([trekFixes])],
+    ['tooLong', 'a route over 100,000 km', buildGpx([poleToPolePoints])],
     ['severalRuns', 'runs on two days', buildGpx([FIXES, nextDayFixes])],
     ['tooLarge', 'a file over 50 MB', ' '.repeat(50 * 1024 * 1024 + 1)],
   ])('gives %s for %s', async (code, _, text) => {

@@ -1,8 +1,10 @@
 /** Turns the text of a GPX file into a run, or into a route when it has no timestamps. */
 import { getUtcOffsetMin } from '../calendar';
 import { calculatePathDistanceM } from '../geo';
+import { summariseBpm } from '../heartRate';
 import type { Coordinate, LocationFix, ProfileSnapshot, TrackPoint, Workout } from '../models';
 import { createRunWorkout, isRunTooShort } from '../runWorkout';
+import { isWithinServerLimits, MAX_DISTANCE_M } from '../serverLimits';
 import { measureTrackInBatches } from '../track';
 import { MAX_SPEED_KMH } from '../trackFilter';
 import { checkGpxSize, GpxError } from './gpxError';
@@ -81,6 +83,7 @@ function buildRoute(document: GpxDocument): GpxRoute {
   if (distanceM < MIN_ROUTE_DISTANCE_M) {
     throw new GpxError('tooShort', 'The path in this file is too short to be a run or a route.');
   }
+  if (distanceM > MAX_DISTANCE_M) throw createTooLongError();
   return { kind: 'route', name: tracks[0]?.name ?? document.name, path, distanceM };
 }
 
@@ -122,13 +125,8 @@ function findActiveIntervals(segments: LocationFix[][], maxSpeedKmh: number): Lo
   return intervals;
 }
 
-function summariseHeartRate(points: readonly GpxPoint[]): Pick<Workout, 'avgHr' | 'maxHr'> {
-  const samplesBpm = points.flatMap((point) => point.heartRateBpm ?? []);
-  if (samplesBpm.length === 0) return { avgHr: null, maxHr: null };
-  return {
-    avgHr: Math.round(samplesBpm.reduce((sum, bpm) => sum + bpm) / samplesBpm.length),
-    maxHr: Math.round(samplesBpm.reduce((max, bpm) => Math.max(max, bpm))),
-  };
+function createTooLongError(): GpxError {
+  return new GpxError('tooLong', 'The path in this file is too long to be a run or a route.');
 }
 
 function createTooShortError(): GpxError {
@@ -165,11 +163,12 @@ async function buildRun(
     snapshot,
     utcOffsetMin: recording?.utcOffsetMin ?? document.utcOffsetMin ?? getUtcOffsetMin(startedAtMs),
   });
-  return {
-    kind: 'run',
-    workout: { ...workout, ...summariseHeartRate(listPoints(runTracks)) },
-    points,
-  };
+  if (!isWithinServerLimits(workout)) throw createTooLongError();
+
+  const heartRate = summariseBpm(
+    listPoints(runTracks).flatMap((point) => point.heartRateBpm ?? []),
+  );
+  return { kind: 'run', workout: { ...workout, ...heartRate }, points };
 }
 
 /** Throws a `GpxError` that names the cause when the file is neither a run nor a route. */

@@ -5,12 +5,11 @@
 import { z } from 'zod/v3';
 
 import type { LocationFix } from '../models';
+import { MAX_DURATION_SEC } from '../serverLimits';
 import { MAX_UTC_OFFSET_MIN, MIN_TIMESTAMP_MS } from './gpxValues';
 
 export const RECORDING_NAMESPACE = 'urn:hopmile:gpx:1';
 
-/** The server's limit. */
-const MAX_DURATION_SEC = 10_000_000;
 const MAX_TIMESTAMP_MS = Date.UTC(2100, 0, 1);
 
 const createIntegerSchema = (min: number, max: number) => z.coerce.number().int().min(min).max(max);

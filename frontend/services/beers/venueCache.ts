@@ -3,6 +3,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { VenueSearch } from '../../domain/venues';
+import { logFailure } from '../logFailure';
 
 function getStorageKey(userId: string): string {
   return `venueSearch:${userId}`;
@@ -20,8 +21,8 @@ export async function readVenueCache(userId: string, nowMs: number): Promise<Ven
 
 /** Never rejects, because the search is still worth showing when storage is full. */
 export function writeVenueCache(userId: string, search: VenueSearch): Promise<void> {
-  return AsyncStorage.setItem(getStorageKey(userId), JSON.stringify(search)).catch((error) =>
-    console.warn('failed to cache the venue search', error),
+  return AsyncStorage.setItem(getStorageKey(userId), JSON.stringify(search)).catch(
+    logFailure('Caching the venue search'),
   );
 }
 

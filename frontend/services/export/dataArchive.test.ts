@@ -53,7 +53,7 @@ test('holds a row for each workout and a file for each track and route', async (
   ]);
 });
 
-test('lists every workout of a history of several pages', async () => {
+test('lists every workout of a long history', async () => {
   const workouts = Array.from({ length: 1001 }, () => buildWorkout());
   await phone.account.database.write((sql) => upsertWorkouts(sql, workouts));
   expect((await exportArchive(phone)).rows).toHaveLength(1001);

@@ -5,9 +5,8 @@ import { getLocalDate } from '../../domain/calendar';
 import { writeRouteGpx, writeRunGpx, type TextChunk } from '../../domain/gpx/writeGpx';
 import type { Workout } from '../../domain/models';
 import { createProgressReporter } from '../createProgressReporter';
-import type { Sql } from '../database/database';
 import { listRoutes } from '../database/routes';
-import { listWorkouts } from '../database/workouts';
+import { listAllWorkouts } from '../database/workouts';
 import type { SharedFile } from '../device/sharing';
 import type { Account } from '../session/account';
 import { loadTrack } from '../sync/loadTrack';
@@ -15,7 +14,6 @@ import { concatBytes } from './concatBytes';
 import { createNameAllocator, getRouteBaseName, getRunBaseName } from './fileNames';
 import { writeWorkoutsCsv, type WorkoutCsvRow } from './workoutsCsv';
 
-const PAGE_SIZE = 500;
 /** The fastest level, since compression runs on the JavaScript thread. */
 const COMPRESSION_LEVEL = 1;
 /** The part of a run's progress that reading or downloading its track takes. */
@@ -64,16 +62,6 @@ function createArchiveWriter() {
   }
 
   return { addFile, finishArchive };
-}
-
-async function listAllWorkouts(sql: Sql): Promise<Workout[]> {
-  const workouts: Workout[] = [];
-  for (;;) {
-    const after = workouts.at(-1) ?? null;
-    const page = await listWorkouts(sql, { filter: 'all', after, limit: PAGE_SIZE });
-    workouts.push(...page);
-    if (page.length < PAGE_SIZE) return workouts;
-  }
 }
 
 async function addTrack(

@@ -5,6 +5,7 @@ import {
   listOpenHeartRateIds,
   listUnsyncedCopyIds,
 } from '../database/healthCopies';
+import { logFailure } from '../logFailure';
 import { updateHeartRate, writeCopy, type HealthContext } from './healthSyncSteps';
 
 export interface HealthSync {
@@ -14,9 +15,7 @@ export interface HealthSync {
   stop(): Promise<void>;
 }
 
-function logFailure(error: unknown): void {
-  console.warn('Health sync failed and will be retried', error);
-}
+const logSyncFailure = logFailure('Health sync');
 
 /** A pass runs now, after each workout change and on each return to the foreground. */
 export function createHealthSync(context: HealthContext): HealthSync {
@@ -27,7 +26,7 @@ export function createHealthSync(context: HealthContext): HealthSync {
 
   async function runStep(step: typeof writeCopy, listIds: typeof listUnsyncedCopyIds) {
     for (const workoutId of await database.read(listIds)) {
-      if (!isStopped) await step(context, workoutId).catch(logFailure);
+      if (!isStopped) await step(context, workoutId).catch(logSyncFailure);
     }
   }
 
@@ -41,7 +40,7 @@ export function createHealthSync(context: HealthContext): HealthSync {
   }
 
   function run(): Promise<void> {
-    queuedPass ??= enqueueTask(runPass).catch(logFailure);
+    queuedPass ??= enqueueTask(runPass).catch(logSyncFailure);
     return queuedPass;
   }
 

@@ -1,7 +1,6 @@
 /** What a health sync pass does for one workout. */
 import { buildHealthCopy } from '../../domain/health';
 import { getActiveIntervals, summariseHeartRate } from '../../domain/heartRate';
-import type { TrackPoint, Workout } from '../../domain/models';
 import type { Database } from '../database/database';
 import {
   deleteHealthCopy,
@@ -9,7 +8,7 @@ import {
   markCopySynced,
   markHeartRateFinal,
 } from '../database/healthCopies';
-import { getChunk, getChunkCount, getChunkPoints } from '../database/pointChunks';
+import { listPoints } from '../database/pointChunks';
 import type { Store } from '../database/store';
 import { getWorkout } from '../database/workouts';
 import type { DeviceServices } from '../device';
@@ -39,15 +38,6 @@ export async function writeCopy({ device, database }: HealthContext, workoutId: 
   }
 }
 
-async function readTrack(database: Database, workout: Workout): Promise<TrackPoint[]> {
-  const points: TrackPoint[] = [];
-  for (let chunkIndex = 0; chunkIndex < getChunkCount(workout.pointCount); chunkIndex++) {
-    const chunk = await database.read((sql) => getChunk(sql, workout.id, chunkIndex));
-    if (chunk) points.push(...getChunkPoints(chunk));
-  }
-  return points;
-}
-
 /** Recomputes the average and maximum. The first read after the delivery window is the last. */
 export async function updateHeartRate(
   { device, database, store }: HealthContext,
@@ -59,7 +49,8 @@ export async function updateHeartRate(
   const samples = await device.health.readHeartRate(range);
 
   if (samples.length > 0) {
-    const intervals = getActiveIntervals(workout, await readTrack(database, workout));
+    const points = await database.read((sql) => listPoints(sql, workoutId));
+    const intervals = getActiveIntervals(workout, points);
     const summary = summariseHeartRate(samples, intervals);
     // Every update starts another pass, so an unchanged summary must not be stored again.
     if (summary && (summary.avgHr !== workout.avgHr || summary.maxHr !== workout.maxHr)) {

@@ -2,7 +2,7 @@
 
 import type { Coordinate, LocationFix, ProfileSnapshot, TrackPoint } from '../../domain/models';
 import {
-  getActiveIntervals,
+  getRunIntervals,
   getLastTransitionMs,
   getPauseReason,
   pauseRun,
@@ -62,7 +62,7 @@ export function createLiveTrack(
       const departureFix = isEnabled ? detectMotionChange(fix) : fix;
       if (!departureFix) return;
       setRun(resumeRun(run, departureFix.timestampMs));
-      fold.addFixes([departureFix], getActiveIntervals(run));
+      fold.addFixes([departureFix], getRunIntervals(run));
     } else if (isEnabled && run.phase.status === 'recording') {
       const stopFix = fix.timestampMs >= run.phase.sinceMs ? detectMotionChange(fix) : null;
       if (stopFix) setRun(pauseRun(run, stopFix.timestampMs, 'auto'));
@@ -76,7 +76,7 @@ export function createLiveTrack(
         if (isAccurateFix(fix)) position = fix;
         applyAutoPause(fix, isAutoPauseEnabled);
       }
-      fold.addFixes([fix], getActiveIntervals(run));
+      fold.addFixes([fix], getRunIntervals(run));
     }
   }
 

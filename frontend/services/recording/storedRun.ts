@@ -1,7 +1,7 @@
 /** Measures a run from its stored fixes, a page at a time so that the UI stays responsive. */
 
 import type { LocationFix, TrackPoint, Workout } from '../../domain/models';
-import { getActiveIntervals, type ActiveRun } from '../../domain/recording';
+import { getRunIntervals, type ActiveRun } from '../../domain/recording';
 import { createRunWorkout } from '../../domain/runWorkout';
 import { createTrackFold, finishTrack, type TrackFold } from '../../domain/track';
 import { findForgottenFinishMs } from '../../domain/trim';
@@ -27,7 +27,7 @@ export async function foldStoredFixes(
   onProgress: ProgressListener,
 ): Promise<{ fold: TrackFold; fixes: LocationFix[] }> {
   const fixCount = await database.read(countFixes);
-  const intervals = getActiveIntervals(run);
+  const intervals = getRunIntervals(run);
   const fold = createTrackFold(run.snapshot);
   const fixes: LocationFix[] = [];
   for (let offset = 0; offset < fixCount; offset += PAGE_FIX_COUNT) {
@@ -48,7 +48,7 @@ export async function measureFinishedRun(
 ): Promise<FinishedRun> {
   const { fold, fixes } = await foldStoredFixes(database, run, onProgress);
   const { id, snapshot, utcOffsetMin, routeId, phase } = run;
-  const intervals = getActiveIntervals(run);
+  const intervals = getRunIntervals(run);
   const track = finishTrack(fold, intervals);
   const isTrimmed = phase.status === 'finished' && phase.trimAtMs !== null;
   return {
