@@ -5,6 +5,7 @@ import { AccountContext } from '../contexts/AccountContext';
 import { ServicesContext } from '../contexts/ServicesContext';
 import { createInMemoryApi } from '../dev/inMemoryApi';
 import type { Beer } from '../domain/models';
+import { pressButton, typeInto } from '../test/interactions';
 import { createSignedInPhone } from '../test/testPhone';
 import { BeerPicker } from './BeerPicker';
 
@@ -26,16 +27,8 @@ async function renderPicker({ isOnline = true } = {}) {
   return { onChange, server: phone.server };
 }
 
-function typeText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 async function confirmBeer(onChange: jest.Mock): Promise<Beer> {
-  pressButton('Use this beer');
+  await pressButton('Use this beer');
   await waitFor(() => expect(onChange).toHaveBeenCalledTimes(1));
   return onChange.mock.calls[0][0];
 }
@@ -43,7 +36,7 @@ async function confirmBeer(onChange: jest.Mock): Promise<Beer> {
 test('searches once when typing pauses', async () => {
   const { server } = await renderPicker();
 
-  for (const text of ['ha', 'har', 'harb']) typeText('Search beers', text);
+  for (const text of ['ha', 'har', 'harb']) await typeInto('Search beers', text);
 
   await screen.findByText('Harbour IPA', {}, SEARCH_WAIT_OPTIONS);
   expect(server.requests.filter(({ path }) => path === '/beers/search')).toHaveLength(1);
@@ -51,7 +44,7 @@ test('searches once when typing pauses', async () => {
 
 test('chooses a search result with its estimated calories', async () => {
   const { onChange } = await renderPicker();
-  typeText('Search beers', 'harbour');
+  await typeInto('Search beers', 'harbour');
 
   fireEvent.press(await screen.findByText('Harbour IPA', {}, SEARCH_WAIT_OPTIONS));
 
@@ -68,7 +61,7 @@ test('chooses a search result with its estimated calories', async () => {
 test('searches the built-in styles while offline', async () => {
   await renderPicker({ isOnline: false });
 
-  typeText('Search beers', 'porter');
+  await typeInto('Search beers', 'porter');
 
   expect(screen.getByText('Porter')).toBeOnTheScreen();
   expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
@@ -77,11 +70,11 @@ test('searches the built-in styles while offline', async () => {
 test('repeats a failed search on retry', async () => {
   const { server } = await renderPicker();
   server.setFault(() => 503);
-  typeText('Search beers', 'harbour');
+  await typeInto('Search beers', 'harbour');
   await screen.findByText(/beer service is unavailable/, {}, SEARCH_WAIT_OPTIONS);
   server.setFault(null);
 
-  pressButton('Try again');
+  await pressButton('Try again');
 
   expect(await screen.findByText('Harbour IPA', {}, SEARCH_WAIT_OPTIONS)).toBeOnTheScreen();
 });
@@ -98,7 +91,7 @@ test('scales the estimate to the serving size', async () => {
 test('keeps typed calories when the serving size changes', async () => {
   const { onChange } = await renderPicker();
   fireEvent.press(screen.getByText('Lager'));
-  typeText('Calories per serving', '139');
+  await typeInto('Calories per serving', '139');
 
   fireEvent.press(screen.getByRole('radio', { name: '330' }));
 
@@ -109,31 +102,31 @@ test('N5: asks for the calories of a 0.0% beer', async () => {
   const { onChange } = await renderPicker();
   fireEvent.press(screen.getByText('Alcohol-free lager'));
 
-  pressButton('Use this beer');
+  await pressButton('Use this beer');
   expect(await screen.findByText(/Enter the calories in one serving/)).toBeOnTheScreen();
   expect(onChange).not.toHaveBeenCalled();
 
-  typeText('Calories per serving', '69');
+  await typeInto('Calories per serving', '69');
   expect(await confirmBeer(onChange)).toMatchObject({ abv: 0, kcalPerServing: 69 });
 });
 
 test('starts an entry by hand from the search text', async () => {
   const { onChange } = await renderPicker({ isOnline: false });
-  typeText('Search beers', ' Home brew ');
-  pressButton('Enter a beer by hand');
+  await typeInto('Search beers', ' Home brew ');
+  await pressButton('Enter a beer by hand');
 
-  typeText('Calories per serving', '210');
+  await typeInto('Calories per serving', '210');
 
   expect(await confirmBeer(onChange)).toMatchObject({ name: 'Home brew', kcalPerServing: 210 });
 });
 
 test('asks before discarding typed text, and keeps it on request', async () => {
   await renderPicker();
-  pressButton('Enter a beer by hand');
-  typeText('Beer name', 'Home brew');
+  await pressButton('Enter a beer by hand');
+  await typeInto('Beer name', 'Home brew');
 
-  pressButton('Cancel');
-  fireEvent.press(await screen.findByRole('button', { name: 'Keep editing' }));
+  await pressButton('Cancel');
+  await pressButton('Keep editing');
 
   expect(screen.getByLabelText('Beer name')).toHaveDisplayValue('Home brew');
 });

@@ -1,4 +1,4 @@
-import { createGaussianNoise, createTrack } from '../test/createTrack';
+import { createGaussianNoise, createTrack } from '../test/tracks';
 import { calculateElevationGainM, calculateElevationSeries } from './elevation';
 import { createTimeline } from './timeline';
 

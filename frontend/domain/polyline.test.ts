@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createTrack } from '../test/createTrack';
+import { createTrack } from '../test/tracks';
 import { offsetCoordinate } from './geo';
 import {
   decodePolyline,

@@ -1,18 +1,11 @@
-import { createTrack, TRACK_START_MS } from '../test/createTrack';
+import { createTrack, SNAPSHOT, START_MS } from '../test/tracks';
 import { createRunWorkout, isRunTooShort } from './runWorkout';
 import type { MeasuredTrack } from './track';
 
-const SNAPSHOT = {
-  weightKgSnapshot: 80,
-  metMultiplier: 1,
-  beerNameSnapshot: 'House Lager',
-  beerKcalSnapshot: 150,
-};
-
 function createFromRun(overrides: Partial<MeasuredTrack>) {
   const run = {
-    startedAtMs: TRACK_START_MS,
-    endedAtMs: TRACK_START_MS + 1_800_000,
+    startedAtMs: START_MS,
+    endedAtMs: START_MS + 1_800_000,
     durationSec: 1_800,
     distanceM: 5_400,
     calories: 462,

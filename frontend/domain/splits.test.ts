@@ -1,4 +1,4 @@
-import { createTrack, type TrackLeg } from '../test/createTrack';
+import { createTrack, type TrackLeg } from '../test/tracks';
 import type { DistanceUnit } from './models';
 import { calculatePaceSeries, calculateSplits } from './splits';
 import { createTimeline } from './timeline';

@@ -1,9 +1,4 @@
-import {
-  createGaussianNoise,
-  createTrack,
-  TRACK_START_MS,
-  type TrackLeg,
-} from '../test/createTrack';
+import { createGaussianNoise, createTrack, START_MS, type TrackLeg } from '../test/tracks';
 import { offsetCoordinate } from './geo';
 import type { LocationFix } from './models';
 import { findForgottenFinishMs } from './trim';
@@ -18,11 +13,11 @@ function findFinishSec(fixes: LocationFix[], ...intervalsSec: [number, number][]
   const finishMs = findForgottenFinishMs(
     fixes,
     intervalsSec.map(([startSec, endSec]) => ({
-      startMs: TRACK_START_MS + startSec * 1000,
-      endMs: TRACK_START_MS + endSec * 1000,
+      startMs: START_MS + startSec * 1000,
+      endMs: START_MS + endSec * 1000,
     })),
   );
-  return finishMs === null ? null : (finishMs - TRACK_START_MS) / 1000;
+  return finishMs === null ? null : (finishMs - START_MS) / 1000;
 }
 
 function findUnpausedFinishSec(...legs: TrackLeg[]) {

@@ -3,7 +3,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
 import { getProfile } from '../services/database/profile';
-import { renderApp } from '../test/renderApp';
+import { pressButton, pressTab, typeInto } from '../test/interactions';
+import { renderApp, type RenderOptions } from '../test/renderApp';
 
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
@@ -16,9 +17,9 @@ jest.mock('expo-linking', () => ({
 
 const HOUR_MS = 3_600_000;
 
-async function renderBeersScreen(options?: Parameters<typeof renderApp>[0]) {
+async function renderBeersScreen(options?: RenderOptions) {
   const phone = await renderApp(options);
-  fireEvent.press(screen.getByRole('tab', { name: 'Beers' }));
+  await pressTab('Beers');
   await screen.findByText('Beers nearby');
   return phone;
 }
@@ -49,7 +50,7 @@ describe('Home', () => {
   test('asks for location only after a press', async () => {
     await renderApp({ prepare: ({ controls }) => controls.location.setPermission('undetermined') });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Allow location' }));
+    await pressButton('Allow location');
 
     expect(await screen.findByText('Hop House')).toBeOnTheScreen();
   });
@@ -59,7 +60,7 @@ describe('Beers nearby', () => {
   test('selects the row of a pressed pin', async () => {
     await renderBeersScreen();
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Copper & Crane on the map' }));
+    await pressButton('Copper & Crane on the map');
 
     expect(await screen.findByRole('radio', { checked: true })).toHaveTextContent(/Copper & Crane/);
   });
@@ -89,7 +90,7 @@ describe('Beers nearby', () => {
       prepare: (phone) => phone.controls.location.setPermission('denied'),
     });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+    await pressButton('Open settings');
 
     expect(controls.location.getStatus().settingsOpenCount).toBe(1);
   });
@@ -101,16 +102,16 @@ describe('Beers nearby', () => {
     await screen.findByText('Beer service unavailable');
     server.setFault(null);
 
-    fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+    await pressButton('Try again');
 
     expect(await screen.findByText('Harbour IPA')).toBeOnTheScreen();
   });
 
   test('leaves no cached venues after sign-out', async () => {
-    const { services } = await renderBeersScreen();
+    const { session } = await renderBeersScreen();
     await screen.findByText('Harbour IPA');
 
-    await act(() => services.session.signOut());
+    await act(() => session.signOut());
 
     expect(await AsyncStorage.getAllKeys()).not.toContainEqual(expect.stringMatching(/^venue/));
   });
@@ -122,7 +123,7 @@ describe('the beer sheet', () => {
     await openBeerSheet('Harbour IPA');
 
     // 80 kg at 10 km/h burn 924 kcal an hour.
-    fireEvent.changeText(screen.getByLabelText('Calories per serving'), '462');
+    await typeInto('Calories per serving', '462');
 
     expect(await screen.findByText('5.0 km')).toBeOnTheScreen();
   });
@@ -132,7 +133,7 @@ describe('the beer sheet', () => {
     await openBeerSheet('Harbour IPA');
 
     fireEvent.press(screen.getByRole('radio', { name: '568' }));
-    fireEvent.press(screen.getByRole('button', { name: 'Set as favourite' }));
+    await pressButton('Set as favourite');
 
     await screen.findByText(/^Your favourite/);
     expect((await account.database.read(getProfile))?.favouriteBeer).toEqual({
@@ -148,10 +149,10 @@ describe('the beer sheet', () => {
   test('keeps the typed calories when the save fails', async () => {
     const { sqlite } = await renderBeersScreen();
     await openBeerSheet('Harbour IPA');
-    fireEvent.changeText(screen.getByLabelText('Calories per serving'), '200');
+    await typeInto('Calories per serving', '200');
     sqlite.setWriteFailure(true);
 
-    fireEvent.press(screen.getByRole('button', { name: 'Set as favourite' }));
+    await pressButton('Set as favourite');
 
     expect(await screen.findByText(/wasn’t saved/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Calories per serving')).toHaveDisplayValue('200');
@@ -161,7 +162,7 @@ describe('the beer sheet', () => {
     await renderBeersScreen();
     await openBeerSheet('Towpath Pale');
 
-    fireEvent.press(screen.getByRole('button', { name: 'Open in Maps' }));
+    await pressButton('Open in Maps');
 
     expect(openURL).toHaveBeenCalledWith(expect.stringContaining('q=The%20Lock%20Keeper'));
   });

@@ -3,8 +3,9 @@ import { RefreshControl } from 'react-native';
 
 import type { Workout } from '../domain/models';
 import { upsertWorkouts } from '../services/database/workouts';
+import { pressButton, pressTab } from '../test/interactions';
 import { buildWorkout } from '../test/records';
-import { renderApp, TEST_EMAIL } from '../test/renderApp';
+import { renderApp } from '../test/renderApp';
 import { createSignedInPhone, listLocalWorkouts } from '../test/testPhone';
 
 // Today is Thursday 14 January 2027.
@@ -19,7 +20,7 @@ async function openHistory(workouts: Workout[]) {
   const phone = await renderApp({
     prepare: ({ account }) => account.database.write((sql) => upsertWorkouts(sql, workouts)),
   });
-  fireEvent.press(screen.getByRole('tab', { name: 'History' }));
+  await pressTab('History');
   await screen.findByRole('radio', { name: 'All' });
   return phone;
 }
@@ -54,7 +55,7 @@ test('deletes through the accessibility action, after confirmation', async () =>
   await requestDelete();
   expect(await listLocalWorkouts(account)).toHaveLength(1);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Delete workout' }));
+  await pressButton('Delete workout');
   expect(await screen.findByText('No workouts yet')).toBeVisible();
 });
 
@@ -62,7 +63,7 @@ test('says so when a delete cannot be written', async () => {
   const { account, sqlite } = await openHistory([RUN]);
   await requestDelete();
   sqlite.setWriteFailure(true);
-  fireEvent.press(screen.getByRole('button', { name: 'Delete workout' }));
+  await pressButton('Delete workout');
 
   expect(await screen.findByText(/Couldn’t delete the workout/)).toBeOnTheScreen();
   expect(await listLocalWorkouts(account)).toHaveLength(1);
@@ -85,14 +86,14 @@ test('retries a workout that the server refused', async () => {
   await screen.findByText('Couldn’t sync');
 
   server.setFault(null);
-  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
   await waitFor(() => expect(screen.queryByText(/Couldn’t sync|Waiting to sync/)).toBeNull());
 });
 
 test("pull to refresh brings in another phone's workout", async () => {
   const { server } = await openHistory([]);
   await screen.findByText('No workouts yet');
-  const otherPhone = await createSignedInPhone(server, TEST_EMAIL);
+  const otherPhone = await createSignedInPhone(server);
   await otherPhone.account.store.createWorkout(ROWING);
   await otherPhone.account.sync.syncNow();
   expect(screen.queryByText('Rowing')).toBeNull();

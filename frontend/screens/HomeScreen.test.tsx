@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { Workout } from '../domain/models';
+import { pressButton } from '../test/interactions';
 import { buildWorkout } from '../test/records';
 import { renderApp } from '../test/renderApp';
 
@@ -44,10 +45,10 @@ test('starts a new week when the app returns on Monday', async () => {
 
 test('offers the way back to a run in progress', async () => {
   await renderApp();
-  fireEvent.press(screen.getByRole('button', { name: 'Start run' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Start' }));
+  await pressButton('Start run');
+  await pressButton('Start');
 
-  fireEvent.press(await screen.findByRole('button', { name: /Minimise/ }));
+  await pressButton(/Minimise/);
 
   expect(await screen.findByRole('button', { name: 'Back to run' })).toBeVisible();
 });

@@ -1,19 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { listRoutes } from '../services/database/routes';
 import { buildGpx, removeTimestamps } from '../test/gpx';
+import { pressButton, pressTab } from '../test/interactions';
 import { renderApp } from '../test/renderApp';
 import { createFixes } from '../test/tracks';
 
 const FIXES = createFixes({ durationSec: 600 });
 
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function openImportScreen() {
   const phone = await renderApp();
-  fireEvent.press(screen.getByRole('tab', { name: 'Routes' }));
+  await pressTab('Routes');
   await pressButton('Import a route');
   return phone;
 }
@@ -32,9 +29,9 @@ test('gives a result for each file, and goes on after a refused one', async () =
 });
 
 test('shows which file is being imported', async () => {
-  const { services } = await openImportScreen();
+  const { device } = await openImportScreen();
   const file = { name: 'slow.gpx', sizeBytes: 1, readText: () => new Promise<string>(jest.fn()) };
-  jest.spyOn(services.device.filePicker, 'pickFiles').mockResolvedValue([file, file]);
+  jest.spyOn(device.filePicker, 'pickFiles').mockResolvedValue([file, file]);
   await pressButton('Choose files');
 
   expect(await screen.findByText('Importing 1 of 2…')).toBeVisible();
@@ -56,8 +53,8 @@ test('saves a file without timestamps as a route, under a name that fits', async
 });
 
 test('says so when the picker cannot open', async () => {
-  const { services } = await openImportScreen();
-  jest.spyOn(services.device.filePicker, 'pickFiles').mockRejectedValue(new Error('no activity'));
+  const { device } = await openImportScreen();
+  jest.spyOn(device.filePicker, 'pickFiles').mockRejectedValue(new Error('no activity'));
   await pressButton('Choose files');
   expect(await screen.findByText(/Couldn’t open your files/)).toBeVisible();
 });

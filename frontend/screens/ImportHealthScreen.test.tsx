@@ -1,11 +1,14 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import type { HealthPermission } from '../services/device/health';
+import { pressButton } from '../test/interactions';
 import { renderApp } from '../test/renderApp';
+import type { SignedInPhone } from '../test/testPhone';
 
-type App = Awaited<ReturnType<typeof renderApp>>;
-
-async function openImportScreen(permission: HealthPermission, prepare?: (app: App) => unknown) {
+async function openImportScreen(
+  permission: HealthPermission,
+  prepare?: (app: SignedInPhone) => unknown,
+) {
   const app = await renderApp({
     prepare: (phone) => {
       phone.controls.health.setPermission(permission);
@@ -13,15 +16,15 @@ async function openImportScreen(permission: HealthPermission, prepare?: (app: Ap
       return prepare?.(phone);
     },
   });
-  await userEvent.press(screen.getByRole('button', { name: 'Settings' }));
-  await userEvent.press(await screen.findByRole('button', { name: /Import from Health/ }));
+  await pressButton('Settings');
+  await pressButton(/Import from Health/);
   return app;
 }
 
 it('links to the store’s settings when access is denied', async () => {
   const { controls } = await openImportScreen('denied');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Open Apple Health' }));
+  await pressButton('Open Apple Health');
 
   expect(controls.health.getStatus().settingsOpenCount).toBe(1);
 });
@@ -44,7 +47,7 @@ it('offers a retry when the store cannot be read', async () => {
   await screen.findByText('We couldn’t read Apple Health');
   controls.health.setFailure(null);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await screen.findByRole('button', { name: 'Import 4 workouts' })).toBeOnTheScreen();
 });

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
 import type { InMemoryApi } from '../dev/inMemoryApi';
 import { createApiClient, getData } from '../services/api/client';
-import { renderApp, renderSignedOutApp, TEST_EMAIL } from '../test/renderApp';
-import { signIn } from '../test/signIn';
+import { pressButton, typeInto } from '../test/interactions';
+import { renderApp, renderSignedOutApp } from '../test/renderApp';
+import { TEST_EMAIL } from '../test/testPhone';
 
 /** Another user on `server`, with an invite. */
 async function createInviter(server: InMemoryApi, email = 'friend@example.com') {
@@ -21,13 +22,13 @@ async function createInviter(server: InMemoryApi, email = 'friend@example.com') 
 
 const addLinkListener = jest.spyOn(Linking, 'addEventListener');
 
-function openLink(url: string): Promise<void> {
-  return act(async () => addLinkListener.mock.lastCall?.[1]({ url }));
+function openLink(url: string): void {
+  act(() => addLinkListener.mock.lastCall?.[1]({ url }));
 }
 
 async function openInviteScreen() {
   const app = await renderApp();
-  await userEvent.press(screen.getByRole('button', { name: /Invite a friend/ }));
+  await pressButton(/Invite a friend/);
   await screen.findByText('No friends have joined yet');
   return app;
 }
@@ -41,7 +42,7 @@ describe('the screen', () => {
     const { account, controls } = await openInviteScreen();
     const { url, code } = await getData(account.api.POST('/invites'));
 
-    await userEvent.press(screen.getByRole('button', { name: 'Share invite' }));
+    await pressButton('Share invite');
 
     expect(controls.sharing.getTexts()).toEqual([
       `Join me on Hopmile and see what your run is worth: ${url}\nMy invite code is ${code}.`,
@@ -52,7 +53,7 @@ describe('the screen', () => {
     const { controls } = await renderApp({
       prepare: (phone) => phone.controls.network.setValue(false),
     });
-    await userEvent.press(screen.getByRole('button', { name: /Invite a friend/ }));
+    await pressButton(/Invite a friend/);
     await screen.findByText(/Your invite will appear here/);
 
     act(() => controls.network.setValue(true));
@@ -98,7 +99,8 @@ describe('a typed code', () => {
 
     act(() => controls.network.setValue(true));
 
-    await waitFor(async () => expect(await inviter.getAcceptedCount()).toBe(1));
+    await screen.findByText(/Invite accepted/);
+    expect(await inviter.getAcceptedCount()).toBe(1);
   });
 
   it('does not block onboarding when it is unknown', async () => {
@@ -107,12 +109,12 @@ describe('a typed code', () => {
     fireEvent.changeText(screen.getByLabelText(/^Height/), '180');
     fireEvent.changeText(screen.getByLabelText(/^Age/), '34');
     await userEvent.press(screen.getByText('Female'));
-    await userEvent.press(screen.getByRole('button', { name: 'Continue' }));
-    await userEvent.press(await screen.findByRole('button', { name: 'Skip for now' }));
+    await pressButton('Continue');
+    await pressButton('Skip for now');
     enterCode('ZZZZ9999');
     await screen.findByText(/We couldn’t find that invite/);
 
-    await userEvent.press(screen.getByRole('button', { name: 'Continue' }));
+    await pressButton('Continue');
 
     expect(await screen.findByText('Earned this week')).toBeOnTheScreen();
   });
@@ -120,12 +122,15 @@ describe('a typed code', () => {
 
 describe('a link', () => {
   it('is accepted after sign-in', async () => {
-    const { server, services } = await renderSignedOutApp();
+    const { server } = await renderSignedOutApp();
     const inviter = await createInviter(server);
-    await openLink(`hopmile://invite/${inviter.code}`);
+    openLink(`hopmile://invite/${inviter.code}`);
     await screen.findByText('You’re invited');
 
-    await act(() => signIn(services, server, TEST_EMAIL));
+    await typeInto('Email', TEST_EMAIL);
+    await pressButton('Sign in');
+    await screen.findByLabelText('6-digit code');
+    await typeInto('6-digit code', server.getSignInCode(TEST_EMAIL));
 
     expect(await screen.findByText(/Invite accepted/)).toBeOnTheScreen();
     expect(await inviter.getAcceptedCount()).toBe(1);
@@ -135,10 +140,10 @@ describe('a link', () => {
     const { server } = await renderApp();
     const firstInviter = await createInviter(server);
     const secondInviter = await createInviter(server, 'second@example.com');
-    await openLink(`https://hopmile.example/invite/${firstInviter.code}`);
+    openLink(`https://hopmile.example/invite/${firstInviter.code}`);
     await screen.findByText(/Invite accepted/);
 
-    await openLink(`https://hopmile.example/invite/${secondInviter.code}`);
+    openLink(`https://hopmile.example/invite/${secondInviter.code}`);
 
     expect(await screen.findByText(/You’ve already accepted an invite/)).toBeOnTheScreen();
     expect(await secondInviter.getAcceptedCount()).toBe(0);
@@ -147,7 +152,7 @@ describe('a link', () => {
   it('is refused without a request when its code is cut short', async () => {
     const { server } = await renderApp();
 
-    await openLink('https://hopmile.example/invite/ABC');
+    openLink('https://hopmile.example/invite/ABC');
 
     expect(await screen.findByText(/We couldn’t find that invite/)).toBeOnTheScreen();
     expect(server.requests.filter(({ path }) => path.startsWith('/invites'))).toEqual([]);

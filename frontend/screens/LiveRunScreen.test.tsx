@@ -1,26 +1,21 @@
 /** Run setup, Live run and the return to an active run, inside the whole app. */
 
-import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import { App } from '../App';
 import type { StandInControls } from '../dev/standIns';
 import type { LocationPermission } from '../services/device/location';
+import { pressButton } from '../test/interactions';
 import { buildRoute } from '../test/records';
-import { renderApp } from '../test/renderApp';
+import { renderApp, type RenderOptions } from '../test/renderApp';
 
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(() => Promise.resolve()),
   deactivateKeepAwake: jest.fn(() => Promise.resolve()),
 }));
 
-type RenderOptions = Parameters<typeof renderApp>[0];
-
 beforeEach(() => jest.clearAllMocks());
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 async function openRunSetup(options?: RenderOptions) {
   const app = await renderApp(options);
@@ -185,9 +180,9 @@ describe('Live run', () => {
 });
 
 test('R9: screens created during a run open that run', async () => {
-  const { services, controls } = await startRun();
+  const phone = await startRun();
   screen.unmount();
-  await controls.location.run({ durationSec: 300, speedKmh: 12 });
-  render(<App services={services} />);
+  await phone.controls.location.run({ durationSec: 300, speedKmh: 12 });
+  render(<App services={phone} />);
   expect(await screen.findByLabelText('Time: 5:00')).toBeOnTheScreen();
 });

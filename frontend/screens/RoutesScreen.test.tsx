@@ -1,13 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { strFromU8 } from 'fflate';
 
+import { pressButton, pressTab, typeInto } from '../test/interactions';
 import { buildRoute, buildWorkout } from '../test/records';
 import { renderApp } from '../test/renderApp';
 import { listLocalWorkouts } from '../test/testPhone';
 
 const ROUTE = buildRoute({ name: 'River loop', distanceM: 5250 });
-
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 
 async function openRoutes() {
   const phone = await renderApp({
@@ -16,15 +15,15 @@ async function openRoutes() {
       await account.store.createWorkout(buildWorkout({ routeId: ROUTE.id }));
     },
   });
-  fireEvent.press(screen.getByRole('tab', { name: 'Routes' }));
+  await pressTab('Routes');
   await screen.findByText('River loop');
   return phone;
 }
 
-function typeNewName(name: string) {
-  pressButton('More for River loop');
-  pressButton('Rename');
-  fireEvent.changeText(screen.getByLabelText('Route name'), name);
+async function typeNewName(name: string) {
+  await pressButton('More for River loop');
+  await pressButton('Rename');
+  await typeInto('Route name', name);
 }
 
 test('shows the distance and the beers that a route is worth', async () => {
@@ -36,14 +35,14 @@ test('shows the distance and the beers that a route is worth', async () => {
 
 test('opens Run setup with the route chosen', async () => {
   await openRoutes();
-  pressButton('Run this route: River loop');
+  await pressButton('Run this route: River loop');
   expect(await screen.findByText('5.25 km · about 3 beers')).toBeVisible();
 });
 
 test('renames a route, counting an emoji as one character', async () => {
   await openRoutes();
-  typeNewName(` ${'🍺'.repeat(40)} `);
-  pressButton('Save name');
+  await typeNewName(` ${'🍺'.repeat(40)} `);
+  await pressButton('Save name');
   expect(await screen.findByRole('button', { name: `More for ${'🍺'.repeat(40)}` })).toBeVisible();
 });
 
@@ -52,42 +51,42 @@ test.each([
   ['x'.repeat(41), 'Use 40 characters or fewer.'],
 ])('refuses the name %j', async (name, message) => {
   await openRoutes();
-  typeNewName(name);
-  pressButton('Save name');
+  await typeNewName(name);
+  await pressButton('Save name');
   expect(await screen.findByText(message)).toBeVisible();
 });
 
 test('keeps the typed name when the save fails', async () => {
   const { sqlite } = await openRoutes();
-  typeNewName('Canal loop');
+  await typeNewName('Canal loop');
   sqlite.setWriteFailure(true);
-  pressButton('Save name');
+  await pressButton('Save name');
   expect(await screen.findByText(/Couldn’t save the route/)).toBeVisible();
   expect(screen.getByDisplayValue('Canal loop')).toBeVisible();
 });
 
 test('keeps the typed name when the sheet is dismissed', async () => {
   await openRoutes();
-  typeNewName('Canal loop');
-  pressButton('Dismiss');
-  pressButton('More for River loop');
-  pressButton('Rename');
+  await typeNewName('Canal loop');
+  await pressButton('Dismiss');
+  await pressButton('More for River loop');
+  await pressButton('Rename');
   expect(screen.getByDisplayValue('Canal loop')).toBeVisible();
 });
 
 test('deletes a route and keeps the workout that followed it', async () => {
   const { account } = await openRoutes();
-  pressButton('More for River loop');
-  pressButton('Delete');
-  pressButton('Delete route');
+  await pressButton('More for River loop');
+  await pressButton('Delete');
+  await pressButton('Delete route');
   expect(await screen.findByText('No routes yet')).toBeVisible();
   expect(await listLocalWorkouts(account)).toMatchObject([{ routeId: null, distanceM: 5250 }]);
 });
 
 test('exports a route as GPX', async () => {
   const { controls } = await openRoutes();
-  pressButton('More for River loop');
-  pressButton('Export GPX');
+  await pressButton('More for River loop');
+  await pressButton('Export GPX');
   await waitFor(() => expect(screen.queryByText('Export GPX')).toBeNull());
 
   const files = controls.sharing.getFiles();

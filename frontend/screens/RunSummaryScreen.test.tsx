@@ -6,13 +6,15 @@ import { getLatestWorkout } from '../services/database/workouts';
 import { pressButton } from '../test/interactions';
 import { buildWorkout } from '../test/records';
 import { renderApp } from '../test/renderApp';
+import type { SignedInPhone } from '../test/testPhone';
 
 const BACK_PRESS = { type: 'hardwareBackPress', timeStamp: 0 };
 
-type Phone = Awaited<ReturnType<typeof renderApp>>;
-
 /** Records 12 minutes at 10 km/h, or `durationSec`, then stands, and opens the summary. */
-async function openSummary({ account, controls }: Phone, { durationSec = 720, standSec = 0 } = {}) {
+async function openSummary(
+  { account, controls }: SignedInPhone,
+  { durationSec = 720, standSec = 0 } = {},
+) {
   await act(async () => {
     await account.recorder.start();
     await controls.location.run({ durationSec, speedKmh: 10, batchSize: durationSec });
@@ -23,7 +25,7 @@ async function openSummary({ account, controls }: Phone, { durationSec = 720, st
   await screen.findByRole('button', { name: 'Discard' });
 }
 
-const getSavedWorkout = ({ account }: Phone) => account.database.read(getLatestWorkout);
+const getSavedWorkout = ({ account }: SignedInPhone) => account.database.read(getLatestWorkout);
 
 describe('Run summary', () => {
   it("shows the figures and splits in the runner's units", async () => {

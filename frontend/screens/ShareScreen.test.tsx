@@ -4,6 +4,7 @@ import { captureRef } from 'react-native-view-shot';
 import { offsetCoordinate } from '../domain/geo';
 import type { Profile, Workout } from '../domain/models';
 import { encodePolyline } from '../domain/polyline';
+import { pressButton } from '../test/interactions';
 import { buildWorkout } from '../test/records';
 import { renderApp } from '../test/renderApp';
 
@@ -21,8 +22,8 @@ async function openShareScreen(workout: Workout, profile: Partial<Profile> = {})
     profile,
     prepare: ({ account }) => account.store.createWorkout(workout),
   });
-  await userEvent.press(await screen.findByRole('button', { name: /Evening run|Rowing/ }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Share' }));
+  await pressButton(/Evening run|Rowing/);
+  await pressButton('Share');
   await waitFor(() => expect(screen.getByRole('button', { name: 'Share card' })).toBeEnabled());
   return app;
 }
@@ -30,7 +31,7 @@ async function openShareScreen(workout: Workout, profile: Partial<Profile> = {})
 it('hands the captured PNG to the share service', async () => {
   const { controls } = await openShareScreen(buildOutAndBackRun(2000));
 
-  await userEvent.press(screen.getByRole('button', { name: 'Share card' }));
+  await pressButton('Share card');
 
   await waitFor(() => expect(controls.sharing.getFiles()).toHaveLength(1));
   expect(controls.sharing.getFiles()[0]).toEqual({
@@ -48,9 +49,9 @@ it('shows the card of a finished run that is not saved yet', async () => {
     await controls.location.run({ durationSec: 720, speedKmh: 10, batchSize: 720 });
     await account.recorder.finish();
   });
-  await userEvent.press(await screen.findByRole('button', { name: 'Back to run' }));
+  await pressButton('Back to run');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Share' }));
+  await pressButton('Share');
 
   expect(await screen.findByRole('img', { name: /2.00 km in 12:00/ })).toBeOnTheScreen();
   expect(screen.getByTestId('card-path')).toBeOnTheScreen();
@@ -89,7 +90,7 @@ it('gives a machine workout a card without a map or a privacy switch', async () 
 it('shares the figures as text in the user’s units', async () => {
   const { controls } = await openShareScreen(buildOutAndBackRun(2000), { units: 'mi' });
 
-  await userEvent.press(screen.getByRole('button', { name: 'Share as text' }));
+  await pressButton('Share as text');
 
   expect(controls.sharing.getTexts()).toEqual([
     'Evening run: 3.26 mi in 30:00, worth 3.0 beers. Tracked with Hopmile.',
@@ -100,7 +101,7 @@ it('says so when the share sheet fails to open', async () => {
   const { controls } = await openShareScreen(buildOutAndBackRun(2000));
   controls.sharing.setFailing(true);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Share card' }));
+  await pressButton('Share card');
 
   expect(await screen.findByText('We couldn’t share the card. Try again.')).toBeOnTheScreen();
 });

@@ -3,8 +3,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { TrackPoint, Workout } from '../domain/models';
 import { serializeWorkout } from '../services/api/wireFormat';
 import { getLatestWorkout } from '../services/database/workouts';
-import { createTrack } from '../test/createTrack';
 import { pressButton } from '../test/interactions';
+import { createTrack } from '../test/tracks';
 import { buildWorkout } from '../test/records';
 import { renderApp } from '../test/renderApp';
 

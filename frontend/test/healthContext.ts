@@ -6,17 +6,17 @@ import { openUserDatabase } from '../services/database/database';
 import { createStore } from '../services/database/store';
 import { createHealthSync } from '../services/health/healthSync';
 
-/** Passing an earlier launch's `storage` and `files` simulates a relaunch. */
+/** Passing an earlier launch's `storage` and `sqlite` simulates a relaunch. */
 export async function launchHealthSync(
   storage = createMemoryStorage(),
-  files = createSqlJsDatabase(),
+  sqlite = createSqlJsDatabase(),
 ) {
-  const { device, controls } = createStandInServices({ database: files, fetch, storage });
+  const { device, controls } = createStandInServices({ database: sqlite, fetch, storage });
   if (controls.health.getStatus().permission === 'undetermined') {
     controls.health.setPermission('granted');
   }
-  const database = await openUserDatabase(files, 'user-1');
+  const database = await openUserDatabase(sqlite, 'user-1');
   const store = createStore(database);
   const healthSync = createHealthSync({ device, database, store });
-  return { device, controls, database, store, healthSync, storage, files };
+  return { device, controls, database, store, healthSync, storage, sqlite };
 }

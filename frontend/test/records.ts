@@ -2,7 +2,13 @@
 
 import { randomUUID } from 'node:crypto';
 
-import type { Profile, Route, TrackPoint, Workout } from '../domain/models';
+import {
+  UNTRACKED_WORKOUT_FIELDS,
+  type Profile,
+  type Route,
+  type TrackPoint,
+  type Workout,
+} from '../domain/models';
 
 const STARTED_AT_MS = Date.parse('2027-01-12T18:00:00Z');
 const DURATION_SEC = 1_800;
@@ -26,18 +32,8 @@ export function buildWorkout(overrides: Partial<Workout> = {}): Workout {
     metMultiplier: 1,
     beerNameSnapshot: 'Lager',
     beerKcalSnapshot: 150,
-    elevationGainM: null,
-    avgHr: null,
-    maxHr: null,
-    best1kSec: null,
-    bestMileSec: null,
-    best5kSec: null,
-    best10kSec: null,
-    bestHalfMarathonSec: null,
-    routeId: null,
     notes: null,
-    previewPolylines: [],
-    pointCount: 0,
+    ...UNTRACKED_WORKOUT_FIELDS,
     ...overrides,
   };
 }

@@ -12,11 +12,11 @@ import type { Account } from '../services/session/account';
 import { buildProfile } from './records';
 import { signIn } from './signIn';
 
-export const EMAIL = 'runner@example.com';
+export const TEST_EMAIL = 'runner@example.com';
 
 /** What a phone keeps between launches, besides AsyncStorage. */
 interface PhoneStorage {
-  files: SqlJsDatabase;
+  sqlite: SqlJsDatabase;
   storage: StateStorage;
 }
 
@@ -34,10 +34,10 @@ afterEach(() => Promise.all(launchedPhones.splice(0).map(({ session }) => sessio
 /** Returns at once, as a launch does: the session is still loading. */
 export function launchPhone(
   server: InMemoryApi,
-  { files = createSqlJsDatabase(), storage = createMemoryStorage() }: Partial<PhoneStorage> = {},
+  { sqlite = createSqlJsDatabase(), storage = createMemoryStorage() }: Partial<PhoneStorage> = {},
 ): TestPhone {
   const { device, controls } = createStandInServices({
-    database: files,
+    database: sqlite,
     fetch: server.fetch,
     storage,
   });
@@ -48,7 +48,7 @@ export function launchPhone(
     queries: { ...queries, gcTime: Infinity },
     mutations: { ...mutations, gcTime: Infinity },
   });
-  const phone = { ...services, server, controls, files, storage };
+  const phone = { ...services, server, controls, sqlite, storage };
   launchedPhones.push(phone);
   return phone;
 }
@@ -56,7 +56,7 @@ export function launchPhone(
 /** A new phone that is signed in, onboarded and synced. */
 export async function createSignedInPhone(
   server: InMemoryApi,
-  email = EMAIL,
+  email = TEST_EMAIL,
 ): Promise<SignedInPhone> {
   // All phones share one AsyncStorage, which a phone reads only at launch and sign-in.
   await AsyncStorage.clear();
@@ -67,10 +67,13 @@ export async function createSignedInPhone(
   return { ...phone, account };
 }
 
-/** Closes the app and launches it again, on `files` when given. */
-export async function relaunchPhone(phone: TestPhone, files = phone.files): Promise<SignedInPhone> {
+/** Closes the app and launches it again, on `sqlite` when given. */
+export async function relaunchPhone(
+  phone: TestPhone,
+  sqlite = phone.sqlite,
+): Promise<SignedInPhone> {
   await phone.session.close();
-  const relaunched = launchPhone(phone.server, { files, storage: phone.storage });
+  const relaunched = launchPhone(phone.server, { sqlite, storage: phone.storage });
   const account = await relaunched.session.restore();
   if (!account) throw new Error(`session is ${relaunched.session.getState().status} after launch`);
   return { ...relaunched, account };
@@ -86,7 +89,7 @@ export function listLocalWorkouts({ database }: Account) {
 }
 
 /** What a new phone restores from the server. */
-export async function listServerWorkouts(server: InMemoryApi, email = EMAIL) {
+export async function listServerWorkouts(server: InMemoryApi, email = TEST_EMAIL) {
   const { account } = await createSignedInPhone(server, email);
   return listLocalWorkouts(account);
 }

@@ -4,12 +4,12 @@ import { openUserDatabase } from './database';
 import { getProfile, saveProfile } from './profile';
 
 test('keeps its rows when it is opened again', async () => {
-  const files = createSqlJsDatabase();
-  const database = await openUserDatabase(files, 'user');
+  const sqlite = createSqlJsDatabase();
+  const database = await openUserDatabase(sqlite, 'user');
   await database.write((sql) => saveProfile(sql, buildProfile({ weightKg: 72.5 })));
   await database.close();
 
-  const reopened = await openUserDatabase(files, 'user');
+  const reopened = await openUserDatabase(sqlite, 'user');
 
   expect(await reopened.read(getProfile)).toMatchObject({ weightKg: 72.5 });
 });
@@ -39,12 +39,12 @@ test('reports the cause when SQLite has already rolled back', async () => {
 });
 
 test('migrates at the next opening after a migration failed', async () => {
-  const files = createSqlJsDatabase();
-  files.setWriteFailure(true);
-  await expect(openUserDatabase(files, 'user')).rejects.toThrow('disk is full');
-  files.setWriteFailure(false);
+  const sqlite = createSqlJsDatabase();
+  sqlite.setWriteFailure(true);
+  await expect(openUserDatabase(sqlite, 'user')).rejects.toThrow('disk is full');
+  sqlite.setWriteFailure(false);
 
-  const database = await openUserDatabase(files, 'user');
+  const database = await openUserDatabase(sqlite, 'user');
 
   expect(await database.read(getProfile)).toBeNull();
 });

@@ -9,10 +9,10 @@ import { getWorkout } from './workouts';
 const WORKOUT = buildWorkout();
 
 async function setUpStore() {
-  const files = createSqlJsDatabase();
-  const database = await openUserDatabase(files, 'user');
+  const sqlite = createSqlJsDatabase();
+  const database = await openUserDatabase(sqlite, 'user');
   return {
-    files,
+    sqlite,
     store: createStore(database),
     readWorkout: () => database.read((sql) => getWorkout(sql, WORKOUT.id)),
     readPoints: () => database.read((sql) => listPoints(sql, WORKOUT.id)),
@@ -60,9 +60,9 @@ test('stores nothing when the rest of the transaction fails', async () => {
 });
 
 test('rejects an edit on a full disk and keeps what was stored', async () => {
-  const { files, store, readWorkout } = await setUpStore();
+  const { sqlite, store, readWorkout } = await setUpStore();
   await store.createWorkout(WORKOUT);
-  files.setWriteFailure(true);
+  sqlite.setWriteFailure(true);
 
   await expect(store.updateWorkout(WORKOUT.id, { notes: 'Windy' })).rejects.toThrow('disk is full');
 

@@ -18,7 +18,7 @@ async function saveWorkout(...args: Parameters<typeof app.store.createWorkout>) 
 
 async function relaunch() {
   await app.healthSync.stop();
-  app = await launchHealthSync(app.storage, createSqlJsDatabase(app.files.takeSnapshot()));
+  app = await launchHealthSync(app.storage, createSqlJsDatabase(app.sqlite.takeSnapshot()));
   await app.healthSync.run();
 }
 
@@ -189,14 +189,14 @@ describe('failures', () => {
   });
 
   it('leaves exactly one copy after a kill at any commit of the save and the write', async () => {
-    const killedFiles: ReturnType<typeof createSqlJsDatabase>[] = [];
-    app.files.onCommit(() => killedFiles.push(createSqlJsDatabase(app.files.takeSnapshot())));
+    const killedDatabases: ReturnType<typeof createSqlJsDatabase>[] = [];
+    app.sqlite.onCommit(() => killedDatabases.push(createSqlJsDatabase(app.sqlite.takeSnapshot())));
     app.controls.health.setFailure('write');
     await saveWorkout(RUN);
 
-    expect(killedFiles.length).toBeGreaterThan(1);
-    for (const files of killedFiles) {
-      const relaunchedApp = await launchHealthSync(undefined, files);
+    expect(killedDatabases.length).toBeGreaterThan(1);
+    for (const sqlite of killedDatabases) {
+      const relaunchedApp = await launchHealthSync(undefined, sqlite);
       await relaunchedApp.healthSync.run();
       expect(relaunchedApp.controls.health.getCopies()).toMatchObject([{ id: RUN.id }]);
     }

@@ -81,7 +81,7 @@ test('reports a file that cannot be read', async () => {
 });
 
 test('reports a full disk and stores nothing', async () => {
-  phone.files.setWriteFailure(true);
+  phone.sqlite.setWriteFailure(true);
   expect(await importFile()).toMatchObject({
     message: expect.stringContaining('couldn’t be saved'),
   });

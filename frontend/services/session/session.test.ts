@@ -6,7 +6,7 @@ import { buildWorkout } from '../../test/records';
 import { signIn } from '../../test/signIn';
 import {
   createSignedInPhone,
-  EMAIL,
+  TEST_EMAIL,
   getSessionProfile,
   launchPhone,
   listLocalWorkouts,
@@ -24,7 +24,7 @@ describe('sign-in', () => {
     const phone = launchPhone(createInMemoryApi());
     phone.server.setFault(({ method }) => (method === 'GET' ? 503 : null));
 
-    const account = await signIn(phone, phone.server, EMAIL);
+    const account = await signIn(phone, phone.server, TEST_EMAIL);
 
     expect(phone.session.getState()).toMatchObject({ status: 'signedIn', profile: null });
     expect(await account.database.read(getSyncState)).toMatchObject({ isRestoring: false });
@@ -35,16 +35,16 @@ describe('sign-in', () => {
     await createSignedInPhone(phone.server);
     phone.server.setFault(({ method }) => (method === 'GET' ? 503 : null));
 
-    await signIn(phone, phone.server, EMAIL);
+    await signIn(phone, phone.server, TEST_EMAIL);
 
     expect(getSessionProfile(phone)).toMatchObject({ weightKg: 80 });
   });
 
   test('stays signed out after a wrong code', async () => {
     const { session } = launchPhone(createInMemoryApi());
-    await session.requestCode(EMAIL);
+    await session.requestCode(TEST_EMAIL);
 
-    await expect(session.verifyCode(EMAIL, 'abcdef')).rejects.toMatchObject({ status: 401 });
+    await expect(session.verifyCode(TEST_EMAIL, 'abcdef')).rejects.toMatchObject({ status: 401 });
 
     expect(session.getState().status).toBe('signedOut');
   });
@@ -83,9 +83,9 @@ describe('launch', () => {
     await phone.account.recorder.start();
     await phone.controls.location.run({ durationSec: 10 });
     phone.controls.secureStorage.setLocked(true);
-    const files = createSqlJsDatabase(phone.files.takeSnapshot());
+    const sqlite = createSqlJsDatabase(phone.sqlite.takeSnapshot());
 
-    const { controls, session } = launchPhone(phone.server, { files, storage: phone.storage });
+    const { controls, session } = launchPhone(phone.server, { sqlite, storage: phone.storage });
     controls.foreground.setValue(false);
     await controls.location.run({ durationSec: 20 });
 
@@ -117,7 +117,7 @@ describe('launch', () => {
   test('recovers on retry when the database could not be opened', async () => {
     const phone = await setUpPhone();
     await phone.session.close();
-    jest.spyOn(phone.files, 'openDatabase').mockRejectedValueOnce(new Error('cannot open'));
+    jest.spyOn(phone.sqlite, 'openDatabase').mockRejectedValueOnce(new Error('cannot open'));
     const { session } = launchPhone(phone.server, phone);
     await new Promise<void>((resolve) => session.subscribe(resolve));
     expect(session.getState().status).toBe('error');
@@ -147,7 +147,7 @@ describe('expiry', () => {
   test('S2: uploads three queued runs after signing in again', async () => {
     const phone = await setUpExpiredSession();
 
-    const account = await signIn(phone, phone.server, EMAIL);
+    const account = await signIn(phone, phone.server, TEST_EMAIL);
     await account.sync.syncNow();
 
     expect(phone.session.getState().status).toBe('signedIn');

@@ -5,7 +5,7 @@ import { buildPoints, buildRoute, buildWorkout } from '../../test/records';
 import { signIn } from '../../test/signIn';
 import {
   createSignedInPhone,
-  EMAIL,
+  TEST_EMAIL,
   launchPhone,
   listLocalWorkouts,
   listServerWorkouts,
@@ -43,7 +43,7 @@ describe('sign-out', () => {
   test('uploads queued runs when their owner returns', async () => {
     const phone = await signOutWithQueuedRun();
 
-    const account = await signIn(phone, phone.server, EMAIL);
+    const account = await signIn(phone, phone.server, TEST_EMAIL);
     await account.sync.syncNow();
 
     expect(await listServerWorkouts(phone.server)).toHaveLength(1);
@@ -103,14 +103,14 @@ describe('sign-out', () => {
 
 describe('account deletion', () => {
   test('leaves nothing on the server or the phone', async () => {
-    const { session, account, files, server } = await setUpPhone();
+    const { session, account, sqlite, server } = await setUpPhone();
     await account.store.createWorkout(buildWorkout());
     await account.sync.syncNow();
 
     await session.deleteAccount();
 
     expect(session.getState().status).toBe('signedOut');
-    expect(files.listFileNames()).toEqual([]);
+    expect(sqlite.listFileNames()).toEqual([]);
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
     expect(await listServerWorkouts(server)).toEqual([]);
   });
@@ -138,8 +138,11 @@ describe('an account that was deleted elsewhere', () => {
     await phone.account.store.createWorkout(UNSENT_WORKOUT, buildPoints(10));
     await phone.account.store.createRoute(buildRoute());
 
-    await phone.session.requestCode(EMAIL);
-    const result = await phone.session.verifyCode(EMAIL, phone.server.getSignInCode(EMAIL));
+    await phone.session.requestCode(TEST_EMAIL);
+    const result = await phone.session.verifyCode(
+      TEST_EMAIL,
+      phone.server.getSignInCode(TEST_EMAIL),
+    );
     await (await phone.session.restore())?.sync.syncNow();
     return { phone, result };
   }
@@ -163,7 +166,7 @@ describe('an account that was deleted elsewhere', () => {
   test("removes the deleted account's database", async () => {
     const { phone } = await signInAfterDeletion();
 
-    expect(phone.files.listFileNames()).toEqual([
+    expect(phone.sqlite.listFileNames()).toEqual([
       expect.not.stringContaining(phone.account.userId),
     ]);
   });

@@ -11,17 +11,17 @@ import {
 import { loadTrack } from './loadTrack';
 
 /**
- * Saves a finished run, and returns the files after each commit. The server hears nothing after
+ * Saves a finished run, and returns the snapshots after each commit. The server hears nothing after
  * `lastOnlineCommitCount` commits.
  */
 async function saveRun(phone: SignedInPhone, lastOnlineCommitCount: number) {
-  const { account, controls, files, server } = phone;
+  const { account, controls, sqlite, server } = phone;
   await account.recorder.start();
   await controls.location.run({ durationSec: 120 });
   await account.recorder.finish();
 
-  const snapshots: DatabaseSnapshot[] = [files.takeSnapshot()];
-  const unsubscribe = files.onCommit(() => snapshots.push(files.takeSnapshot()));
+  const snapshots: DatabaseSnapshot[] = [sqlite.takeSnapshot()];
+  const unsubscribe = sqlite.onCommit(() => snapshots.push(sqlite.takeSnapshot()));
   server.setFault(() => (snapshots.length - 1 > lastOnlineCommitCount ? 'dropRequest' : null));
   await account.recorder.save();
   await Promise.allSettled([account.sync.syncNow()]);

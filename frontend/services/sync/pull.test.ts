@@ -3,7 +3,7 @@ import { buildPoints, buildRoute, buildWorkout } from '../../test/records';
 import { signIn } from '../../test/signIn';
 import {
   createSignedInPhone,
-  EMAIL,
+  TEST_EMAIL,
   getSessionProfile,
   launchPhone,
   listLocalWorkouts,
@@ -151,7 +151,7 @@ describe('a restore that stops after its first page', () => {
     }
     let pageCount = 0;
     server.setFault(({ path }) => (path === '/workouts' && ++pageCount > 1 ? 503 : null));
-    const account = await signIn(phone, server, EMAIL);
+    const account = await signIn(phone, server, TEST_EMAIL);
     await expect(account.sync.syncNow()).rejects.toMatchObject({ status: 503 });
     return { ...phone, account };
   }

@@ -143,16 +143,16 @@ test('links a queued workout to a route that was saved after it', async () => {
 });
 
 test('loses and doubles nothing when the disk fills during an upload', async () => {
-  const { server, account, files } = await setUpPhone();
+  const { server, account, sqlite } = await setUpPhone();
   server.setFault(({ method }) => {
-    if (method === 'POST') files.setWriteFailure(true);
+    if (method === 'POST') sqlite.setWriteFailure(true);
     return null;
   });
   await account.store.createWorkout(OLDER, buildPoints(10));
   await expect(account.sync.syncNow()).rejects.toThrow('disk is full');
 
   server.setFault(null);
-  files.setWriteFailure(false);
+  sqlite.setWriteFailure(false);
   await account.sync.syncNow();
 
   expect(await listServerWorkouts(server)).toMatchObject([{ id: OLDER.id, pointCount: 10 }]);
