@@ -1,5 +1,7 @@
 import { START_TIME_MS } from '../dev/standIns/clock';
-import { finishRun, startRun } from './support/run';
+import { deleteWorkout } from './support/forms';
+import { openProgress } from './support/navigation';
+import { finishRun, saveRun, startRun } from './support/run';
 import { expect, test } from './support/test';
 
 const DAY_MS = 86_400_000;
@@ -18,7 +20,7 @@ test('a forgotten finish is cut from the saved run', async ({ page, phone, accou
 
   await expect(page.getByLabel('Time: 30:00')).toBeVisible();
   await expect(page.getByLabel('Avg pace /km: 5:43')).toBeVisible();
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await saveRun(phone);
   await expect
     .poll(() =>
       database.query('SELECT duration_sec FROM workouts WHERE user_id = $1', [account.id]),
@@ -48,14 +50,13 @@ test('personal bests follow a restore and a delete', async ({ page, phone, accou
   await account.createRun({ startedAtMs: START_TIME_MS - DAY_MS, best5kSec: 1500 });
   await account.createRun({ startedAtMs: START_TIME_MS - 7 * DAY_MS, best5kSec: 1680 });
   await phone.signIn(account);
-  await page.getByRole('button', { name: /Earned this week/ }).click();
+  await openProgress(page);
   const best5k = page.getByRole('button', { name: /Fastest 5 km/ });
   await expect(best5k).toContainText('25:00');
   await phone.expectAccessible();
 
   await best5k.click();
-  await page.getByRole('button', { name: 'Delete workout' }).click();
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await deleteWorkout(page);
 
   await expect(best5k).toContainText('28:00');
   await expect(page.getByRole('radio', { name: 'Earned: 0 beers' })).toBeVisible();
@@ -64,7 +65,7 @@ test('personal bests follow a restore and a delete', async ({ page, phone, accou
 test('a tap on a bar selects its period', async ({ page, phone, account }) => {
   await account.createMachineWorkout({ startedAtMs: Date.parse('2023-06-01T12:00Z') });
   await phone.signIn(account);
-  await page.getByRole('button', { name: /Earned this week/ }).click();
+  await openProgress(page);
   await page.getByRole('radio', { name: 'Year' }).click();
   const chart = page.getByRole('slider', { name: 'Beers by year' });
   await expect(chart).toHaveAttribute('aria-valuetext', 'This year: 0 beers');

@@ -1,8 +1,13 @@
+import { openTab } from './support/navigation';
 import { expect, test } from './support/test';
 
 const HOUR_MS = 3_600_000;
 
-test('check 9: offline beer search falls back to cache', async ({ page, phone, account }) => {
+test('acceptance check 9: offline beer search falls back to cache', async ({
+  page,
+  phone,
+  account,
+}) => {
   await phone.signIn(account);
   await expect(page.getByText('Data provided by Untappd')).toBeVisible();
   await phone.kill();
@@ -10,7 +15,7 @@ test('check 9: offline beer search falls back to cache', async ({ page, phone, a
   await phone.controls.clock.advance(2 * HOUR_MS);
   await phone.launch();
 
-  await page.getByRole('tab', { name: 'Beers' }).click();
+  await openTab(page, 'Beers');
 
   await expect(page.getByRole('radio', { name: /Hop House/ })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Harbour IPA/ })).toBeVisible();
@@ -38,7 +43,7 @@ test('a beer at a venue becomes the favourite', async ({ page, phone, account })
 
 test('a pin scrolls the list to its venue', async ({ page, phone, account }) => {
   await phone.signIn(account);
-  await page.getByRole('tab', { name: 'Beers' }).click();
+  await openTab(page, 'Beers');
   const row = page.getByRole('radio', { name: /Barley & Bell/ });
   await expect(row).not.toBeInViewport();
 
@@ -54,7 +59,7 @@ test('the beer sheet moves up when its space shrinks, as above a keyboard', asyn
   account,
 }) => {
   await phone.signIn(account);
-  await page.getByRole('tab', { name: 'Beers' }).click();
+  await openTab(page, 'Beers');
   await page.getByRole('button', { name: /^Harbour IPA/ }).click();
   await expect(page.getByRole('button', { name: 'Open in Maps' })).toBeInViewport();
 

@@ -1,5 +1,6 @@
 import { strFromU8, unzipSync } from 'fflate';
 
+import { openTab, pressAddMenuRow, pressSettingsRow } from './support/navigation';
 import type { Phone } from './support/phone';
 import { expect, test } from './support/test';
 
@@ -29,9 +30,7 @@ test('an exported run imports into another account, once', async ({
   const friendPhone = await createPhone();
   const friendPage = friendPhone.page;
   await friendPhone.signIn(friend);
-  await friendPage.getByRole('tab', { name: 'History' }).click();
-  await friendPage.getByRole('button', { name: 'Add or import' }).click();
-  await friendPage.getByRole('button', { name: 'Import GPX' }).click();
+  await pressAddMenuRow(friendPage, 'Import GPX');
   const text = strFromU8(content);
   await friendPhone.controls.filePicker.queueFiles([
     { name: fileName, text },
@@ -62,9 +61,11 @@ test('Export my data downloads the tracks and shares one archive', async ({
   await account.createMachineWorkout({ notes: '=1+1' });
   await account.createRoute({ name: 'River loop' });
   await phone.signIn(account);
-  await expect(page.getByRole('button', { name: /Afternoon run/ })).toBeVisible();
-  await page.getByRole('button', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: 'Export my data' }).click();
+  // An export is refused during the restore, which ends with the routes.
+  await openTab(page, 'Routes');
+  await expect(page.getByRole('heading', { name: 'River loop' })).toBeVisible();
+
+  await pressSettingsRow(page, 'Export my data');
 
   const files = unzipSync((await waitForSharedFile(phone)).content);
   const texts = Object.entries(files).map(([path, bytes]) => [path, strFromU8(bytes)]);

@@ -1,29 +1,32 @@
+import { addMachineWorkout, deleteWorkout } from './support/forms';
+import { pressAddMenuRow } from './support/navigation';
 import { expect, test } from './support/test';
 
-test('a failed health write is retried at the next launch, and a delete removes the copy', async ({
-  page,
-  phone,
-  account,
-}) => {
+test('a failed health write is retried at the next launch', async ({ page, phone, account }) => {
   const { health } = phone.controls;
   await health.setPermission('granted');
   await health.setFailure('write');
   await phone.signIn(account);
-  await page.getByRole('button', { name: 'Add workout' }).click();
-  await page.getByLabel('Duration').fill('20');
-  await page.getByLabel('Calories on the machine').fill('300');
-  await page.getByRole('button', { name: 'Save workout' }).click();
-  await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
+  await addMachineWorkout(page);
   expect(await health.getCopies()).toEqual([]);
 
   await phone.kill();
   await health.setFailure(null);
   await phone.launch();
-  await expect.poll(() => health.getCopies()).toMatchObject([{ type: 'treadmill', calories: 300 }]);
 
-  await page.getByRole('button', { name: 'Treadmill' }).click();
-  await page.getByRole('button', { name: 'Delete workout' }).click();
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect.poll(() => health.getCopies()).toMatchObject([{ type: 'rowing', calories: 300 }]);
+});
+
+test('deleting a workout removes its health copy', async ({ page, phone, account }) => {
+  const { health } = phone.controls;
+  await health.setPermission('granted');
+  await phone.signIn(account);
+  await addMachineWorkout(page);
+  await expect.poll(() => health.getCopies()).toHaveLength(1);
+
+  await page.getByRole('button', { name: 'Rowing' }).click();
+  await deleteWorkout(page);
+
   await expect.poll(() => health.getCopies()).toEqual([]);
 });
 
@@ -33,14 +36,9 @@ test('a watch’s workouts are imported once and reach the server', async ({
   account,
   database,
 }) => {
-  const openImport = async () => {
-    await page.getByRole('button', { name: 'Add or import' }).click();
-    await page.getByRole('button', { name: 'Import from Health' }).click();
-  };
   await phone.controls.health.addSampleWorkouts();
   await phone.signIn(account);
-  await page.getByRole('tab', { name: 'History' }).click();
-  await openImport();
+  await pressAddMenuRow(page, 'Import from Health');
   await page.getByRole('button', { name: 'Connect Apple Health' }).click();
   await page.getByRole('checkbox', { name: 'Bike' }).click();
   await phone.expectAccessible();
@@ -52,7 +50,7 @@ test('a watch’s workouts are imported once and reach the server', async ({
     .toEqual([{ calories: 284 }, { calories: 371 }, { calories: 596 }]);
   expect(await phone.controls.health.getCopies()).toEqual([]);
 
-  await openImport();
+  await pressAddMenuRow(page, 'Import from Health');
   await expect(page.getByText('Already in Hopmile')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Import 1 workout' })).toBeVisible();
 });

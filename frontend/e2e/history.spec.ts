@@ -1,4 +1,6 @@
 import { START_TIME_MS } from '../dev/standIns/clock';
+import { openTab } from './support/navigation';
+import { getButton } from './support/run';
 import { swipeLeft } from './support/swipe';
 import { expect, test } from './support/test';
 
@@ -9,11 +11,11 @@ test('acceptance check 11: delete asks first', async ({ page, phone, account, da
   const listChunks = () =>
     database.query('SELECT 1 FROM track_chunks WHERE workout_id = $1', [run.id]);
   await phone.signIn(account);
-  await page.getByRole('tab', { name: 'History' }).click();
+  await openTab(page, 'History');
   const row = page.getByRole('button', { name: /Afternoon run/ });
 
   await swipeLeft(row);
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await getButton(page, 'Delete').click();
   await expect(page.getByText('Delete this workout?')).toBeVisible();
   await phone.expectAccessible();
   await page.getByRole('button', { name: 'Cancel' }).click();
@@ -21,7 +23,7 @@ test('acceptance check 11: delete asks first', async ({ page, phone, account, da
   expect(await listChunks()).toHaveLength(1);
 
   await swipeLeft(row);
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await getButton(page, 'Delete').click();
   await page.getByRole('button', { name: 'Delete workout' }).click();
 
   await expect(row).toBeHidden();
@@ -34,7 +36,7 @@ test('History pages back to the oldest week', async ({ page, phone, account }) =
     await account.createMachineWorkout({ startedAtMs: START_TIME_MS - index * DAY_MS });
   }
   await phone.signIn(account);
-  await page.getByRole('tab', { name: 'History' }).click();
+  await openTab(page, 'History');
   await page.getByRole('heading', { name: 'Last week' }).hover();
 
   await expect(async () => {

@@ -1,4 +1,5 @@
-import { createEmail, readSignInCode } from './support/account';
+import { createEmail } from './support/account';
+import { signInThroughForm } from './support/onboarding';
 import { expect, test } from './support/test';
 
 test('an invite link survives sign-up and reaches the inviter’s count', async ({
@@ -21,11 +22,7 @@ test('an invite link survives sign-up and reaches the inviter’s count', async 
   await expect(friendPage.getByText('You’re invited')).toBeVisible();
   // The system can end the app while its user fetches the emailed code.
   await friendPhone.relaunch();
-  const email = createEmail();
-  await friendPage.getByLabel('Email').fill(email);
-  await friendPage.getByRole('button', { name: 'Sign in' }).click();
-  await expect(friendPage.getByLabel('6-digit code')).toBeVisible();
-  await friendPage.getByLabel('6-digit code').fill(await readSignInCode(email));
+  await signInThroughForm(friendPage, createEmail());
   await expect(friendPage.getByText('A little about you')).toBeVisible();
   await expect(friendPage.getByText('Invite accepted')).toBeVisible();
 

@@ -1,18 +1,9 @@
-import type { Page } from '@playwright/test';
-
+import { addMachineWorkout, enterBeer } from './support/forms';
+import { pressSettingsRow } from './support/navigation';
+import { getButton } from './support/run';
 import { expect, test } from './support/test';
 
-async function addRowingWorkout(page: Page) {
-  await page.getByRole('button', { name: 'Add workout' }).click();
-  await page.getByRole('radio', { name: 'Rowing' }).click();
-  await page.getByLabel('Duration').fill('20');
-  await page.getByLabel('Calories on the machine').fill('300');
-  await expect(page.getByText('2.0 beers', { exact: true })).toBeVisible();
-  await page.getByRole('button', { name: 'Save workout' }).click();
-  await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
-}
-
-test('check 5: machine workout uses machine calories', async ({
+test('acceptance check 5: machine workout uses machine calories', async ({
   page,
   phone,
   account,
@@ -20,7 +11,7 @@ test('check 5: machine workout uses machine calories', async ({
 }) => {
   await phone.signIn(account);
 
-  await addRowingWorkout(page);
+  await addMachineWorkout(page, { machine: 'Rowing', durationMin: '20', calories: '300' });
 
   await expect(page.getByRole('button', { name: /Rowing.*2\.0 beers/ })).toBeVisible();
   await expect
@@ -32,19 +23,15 @@ test('check 5: machine workout uses machine calories', async ({
     .toEqual([{ calories: 300, calories_source: 'machine' }]);
 });
 
-test('check 6: past beers stay fixed', async ({ page, phone, account }) => {
+test('acceptance check 6: past beers stay fixed', async ({ page, phone, account }) => {
   await account.createRun();
   await phone.signIn(account);
   const workoutRow = page.getByRole('button', { name: /run.*3\.0 beers/ });
   await expect(workoutRow).toBeVisible();
 
-  await page.getByRole('button', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: /Favourite beer/ }).click();
-  await page.getByRole('button', { name: 'Enter a beer by hand' }).click();
-  await page.getByLabel('Beer name').fill('Night Stout');
-  await page.getByLabel('Calories per serving').fill('200');
-  await page.getByRole('button', { name: 'Use this beer' }).click();
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await pressSettingsRow(page, 'Favourite beer');
+  await enterBeer(page, 'Night Stout', '200');
+  await getButton(page, 'Save').click();
   await expect(page.getByRole('button', { name: /Night Stout.*200 kcal/ })).toBeVisible();
   await page.getByRole('button', { name: 'Past workouts' }).click();
 
@@ -52,11 +39,15 @@ test('check 6: past beers stay fixed', async ({ page, phone, account }) => {
   await expect(workoutRow).toBeVisible();
 });
 
-test('check 8: with location denied, Add workout still saves', async ({ page, phone, account }) => {
+test('acceptance check 8: with location denied, Add workout still saves', async ({
+  page,
+  phone,
+  account,
+}) => {
   await phone.controls.location.setPermission('denied');
   await phone.signIn(account);
 
-  await addRowingWorkout(page);
+  await addMachineWorkout(page, { machine: 'Rowing', durationMin: '20', calories: '300' });
 
   await expect(page.getByRole('button', { name: /Rowing.*20 min/ })).toBeVisible();
 });

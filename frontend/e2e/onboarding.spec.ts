@@ -2,7 +2,7 @@ import { createEmail } from './support/account';
 import { fillBodyDetails, signInThroughForm } from './support/onboarding';
 import { expect, test } from './support/test';
 
-test('check 1: new user starts empty', async ({ page, phone }) => {
+test('acceptance check 1: new user starts empty', async ({ page, phone }) => {
   await phone.controls.location.setPermission('undetermined');
   await phone.launch();
 

@@ -1,3 +1,6 @@
+import { saveRoute } from './support/forms';
+import { openTab } from './support/navigation';
+import { openRunSetup, pressStart, recordRun, saveRun } from './support/run';
 import { expect, test } from './support/test';
 
 test('acceptance check 7: route can be saved and reused', async ({
@@ -7,32 +10,21 @@ test('acceptance check 7: route can be saved and reused', async ({
   database,
 }) => {
   await phone.signIn(account);
-  await page.getByRole('button', { name: 'Start run' }).click();
-  await page.getByRole('button', { name: 'Start', exact: true }).click();
-  const finishButton = page.getByRole('button', { name: 'Hold to finish' });
-  await expect(finishButton).toBeVisible();
-  await phone.controls.location.run({ durationSec: 600 });
-  await finishButton.hover();
-  await page.mouse.down();
-  await expect(page.getByRole('button', { name: 'Save route' })).toBeVisible();
-  await page.mouse.up();
+  await recordRun(phone, { durationSec: 600 });
 
-  await page.getByRole('button', { name: 'Save route' }).click();
-  await page.getByLabel('Route name').fill('River loop');
-  await page.getByRole('dialog').getByRole('button', { name: 'Save route' }).click();
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await saveRoute(page, 'River loop');
+  await saveRun(phone);
 
-  await page.getByRole('tab', { name: 'Routes' }).click();
+  await openTab(page, 'Routes');
   await expect(page.getByRole('heading', { name: 'River loop' })).toBeVisible();
   await phone.expectAccessible();
   await expect
     .poll(() => database.query('SELECT name FROM routes WHERE user_id = $1', [account.id]))
     .toEqual([{ name: 'River loop' }]);
 
-  await page.getByRole('button', { name: 'Record a run' }).click();
-  await page.getByRole('button', { name: /route/i }).click();
-  await page.getByRole('dialog').getByText('River loop').click();
-  await page.getByRole('button', { name: 'Start', exact: true }).click();
-  await expect(finishButton).toBeVisible();
+  await openRunSetup(phone);
+  await page.getByRole('button', { name: 'Choose a route' }).click();
+  await page.getByRole('radio', { name: 'River loop' }).click();
+  await pressStart(phone);
   await expect(page.getByTestId('map-route').filter({ visible: true })).toHaveCount(1);
 });

@@ -1,9 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { finishRun, getButton, openRunSetup, recordRun, startRun } from './support/run';
+import {
+  finishRun,
+  getButton,
+  getMetric,
+  openRunSetup,
+  recordRun,
+  saveRun,
+  startRun,
+} from './support/run';
 import { expect, test } from './support/test';
-
-const getMetric = (page: Page, name: string) => page.getByRole('group', { name });
 
 async function readDistanceKm(page: Page): Promise<number> {
   const label = await getMetric(page, 'Distance').getAttribute('aria-label');
@@ -16,8 +22,7 @@ test('acceptance check 2: run is saved with beers', async ({ page, phone, accoun
   await expect(getMetric(page, 'kcal: 462')).toBeVisible();
   await expect(page.getByRole('heading', { name: '3.0 beers' })).toBeVisible();
 
-  await getButton(page, 'Save').click();
-  await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
+  await saveRun(phone);
   await expect(page.getByRole('button', { name: /Evening run.*3\.0 beers/ })).toBeVisible();
 
   const readStoredRuns = () =>
@@ -89,12 +94,18 @@ test('acceptance check 8: location denied blocks runs', async ({ page, phone, ac
     });
 });
 
-test('a short press on the finish button does not finish', async ({ page, phone, account }) => {
+test('Run setup warns about the battery', async ({ page, phone, account }) => {
   await phone.signIn(account);
+
   await openRunSetup(phone);
+
   await expect(page.getByText(/drain your battery/)).toBeVisible();
   await phone.expectAccessible();
-  await getButton(page, 'Start').click();
+});
+
+test('a short press on the finish button does not finish', async ({ page, phone, account }) => {
+  await phone.signIn(account);
+  await startRun(phone);
 
   await getButton(page, 'Hold to finish').click({ delay: 100 });
   await phone.controls.location.run({ durationSec: 60 });

@@ -7,10 +7,11 @@ function enlargeText(): () => void {
   // These repeat the `maxFontSizeMultiplier` of components/Text and of the tab bar.
   const MAX_SCALED_FONT_SIZE = 48;
   const MIN_SCALE_LIMIT = 1.2;
+  const UNSCALED_SELECTOR = '[aria-label^="Share card."], [data-testid="map"]';
 
   function getScale(element: Element, fontSize: number, fontFamily: string): number {
     const isIcon = /ionicons/i.test(fontFamily);
-    if (isIcon || element.closest('[role="img"], [data-testid="map"]')) return 1;
+    if (isIcon || element.closest(UNSCALED_SELECTOR)) return 1;
     if (element.closest('[role="tab"]')) return MIN_SCALE_LIMIT;
     return Math.min(FONT_SCALE, Math.max(MIN_SCALE_LIMIT, MAX_SCALED_FONT_SIZE / fontSize));
   }

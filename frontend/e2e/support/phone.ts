@@ -33,6 +33,8 @@ export interface Phone {
   signIn(account: { email: string }): Promise<void>;
   kill(): Promise<void>;
   relaunch(): Promise<void>;
+  /** Sends the app to the background and back, which starts a sync. `isoTime` is the return time. */
+  reopen(isoTime?: string): Promise<void>;
   setScreen(screen: Screen): Promise<void>;
   expectAccessible(): Promise<void>;
 }
@@ -61,6 +63,7 @@ function createRemoteControls(page: Page): RemoteControls {
 }
 
 export async function openPhone(page: Page): Promise<Phone> {
+  const controls = createRemoteControls(page);
   const devTools = await page.context().newCDPSession(page);
 
   async function setScreen({ size, insets }: Screen): Promise<void> {
@@ -93,7 +96,7 @@ export async function openPhone(page: Page): Promise<Phone> {
 
   return {
     page,
-    controls: createRemoteControls(page),
+    controls,
     launch,
     async signIn({ email }) {
       const [code] = await Promise.all([requestSignInCode(email), launch()]);
@@ -109,6 +112,11 @@ export async function openPhone(page: Page): Promise<Phone> {
     async relaunch() {
       await loadPage();
       await launch();
+    },
+    async reopen(isoTime) {
+      await controls.foreground.setValue(false);
+      if (isoTime) await controls.clock.setNow(Date.parse(isoTime));
+      await controls.foreground.setValue(true);
     },
     setScreen,
     async expectAccessible() {

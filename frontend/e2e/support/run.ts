@@ -7,6 +7,11 @@ export function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
 }
 
+/** `name` is the start of a figure's label, which has the form `Time: 30:00`. */
+export function getMetric(page: Page, name: string) {
+  return page.getByRole('group', { name });
+}
+
 /** From any tab. */
 export async function openRunSetup({ page }: Phone): Promise<void> {
   await getButton(page, 'Record a run').click();
@@ -39,4 +44,10 @@ export async function recordRun(
   await startRun(phone);
   await phone.controls.location.run(options);
   await finishRun(phone);
+}
+
+/** From the summary to History. */
+export async function saveRun({ page }: Phone): Promise<void> {
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
 }
