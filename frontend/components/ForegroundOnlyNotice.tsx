@@ -9,10 +9,10 @@ interface ForegroundOnlyNoticeProps {
   hasPaused?: boolean;
 }
 
-/** Explains why a run records only while the app is on screen. */
+/** Explains why a run records only while the app is on screen, or not at all. */
 export function ForegroundOnlyNotice({ hasPaused = false }: ForegroundOnlyNoticeProps) {
   const { backgroundTracking } = useProfile();
-  const { requestBackground, openSettings } = useLocationPermission();
+  const { permission, requestBackground, openSettings } = useLocationPermission();
   // The system may never prompt again, and then only its settings can grant the permission.
   const [hasRequested, setHasRequested] = useState(false);
   const effect = hasPaused
@@ -24,6 +24,18 @@ export function ForegroundOnlyNotice({ hasPaused = false }: ForegroundOnlyNotice
     void (hasRequested ? openSettings() : requestBackground());
   }
 
+  if (permission !== 'whileUsing' && permission !== 'always') {
+    return (
+      <Notice
+        icon="location-outline"
+        tone="error"
+        actionLabel="Open settings"
+        onAction={() => void openSettings()}
+      >
+        Hopmile needs your precise location to keep recording.
+      </Notice>
+    );
+  }
   if (!backgroundTracking) {
     return <Notice icon="lock-open-outline">{`Background tracking is off, so ${effect}.`}</Notice>;
   }

@@ -11,12 +11,14 @@ interface IconButtonProps {
 }
 
 export function IconButton({ icon, label, onPress }: IconButtonProps) {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
+  // A shadow does not show on a dark page or map.
+  const backgroundColor = isDark ? colors.surfaceMuted : colors.surface;
   return (
     <Touchable
       aria-label={label}
       onPress={onPress}
-      style={[styles.button, shadows.floating, { backgroundColor: colors.surface }]}
+      style={[styles.button, shadows.floating, { backgroundColor }]}
     >
       <Icon name={icon} size={22} />
     </Touchable>

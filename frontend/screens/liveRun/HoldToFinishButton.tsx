@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
     minHeight: 64,
-    paddingHorizontal: spacing.xs,
+    padding: spacing.xs,
     borderRadius: radii.lg,
     overflow: 'hidden',
   },
