@@ -3,6 +3,7 @@ import {
   calculateMachineEnergy,
   createMachineSchema,
   createMachineWorkout,
+  durationMinSchema,
   EMPTY_MACHINE_FORM,
   getMachineChanges,
   type MachineEntry,
@@ -44,6 +45,12 @@ test.each([
   const values = { ...EMPTY_MACHINE_FORM, durationMin: '20', [field]: value };
   const { error } = createMachineSchema('mi', () => NOW_MS).safeParse(values);
   expect(error?.issues.map((issue) => issue.path[0])).toEqual([field]);
+});
+
+test('asks for minutes when the duration is typed as a clock time', () => {
+  expect(durationMinSchema.safeParse('20:30').error?.issues).toMatchObject([
+    { message: 'Enter the time in minutes, such as 20.5.' },
+  ]);
 });
 
 test('clearing an override recomputes with the stored snapshot', () => {

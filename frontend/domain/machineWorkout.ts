@@ -23,11 +23,17 @@ export const MAX_MACHINE_DURATION_MIN = 600;
 /** The date picker reaches years that the server refuses. */
 const MIN_START_MS = Date.UTC(1980, 0, 1);
 
-export const durationMinSchema = createNumberSchema({
-  min: 1,
-  max: MAX_MACHINE_DURATION_MIN,
-  message: `Enter a time between 1 and ${MAX_MACHINE_DURATION_MIN} minutes.`,
-});
+export const durationMinSchema = z
+  .string()
+  // "1:05" is ambiguous: it can mean hours and minutes, or minutes and seconds.
+  .refine((text) => !text.includes(':'), 'Enter the time in minutes, such as 20.5.')
+  .pipe(
+    createNumberSchema({
+      min: 1,
+      max: MAX_MACHINE_DURATION_MIN,
+      message: `Enter a time between 1 and ${MAX_MACHINE_DURATION_MIN} minutes.`,
+    }),
+  );
 
 export const typedCaloriesSchema = createOptionalNumberSchema({
   min: 0,

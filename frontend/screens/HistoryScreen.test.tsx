@@ -3,7 +3,7 @@ import { RefreshControl } from 'react-native';
 
 import type { Workout } from '../domain/models';
 import { upsertWorkouts } from '../services/database/workouts';
-import { pressButton, pressTab } from '../test/interactions';
+import { pressButton, pressTab, typeInto } from '../test/interactions';
 import { buildWorkout } from '../test/records';
 import { renderApp } from '../test/renderApp';
 import { createSignedInPhone, listLocalWorkouts } from '../test/testPhone';
@@ -48,6 +48,18 @@ test('filters the rows and the weekly total', async () => {
   fireEvent.press(screen.getByRole('radio', { name: 'Runs' }));
   expect(await screen.findByText('3.0 beers')).toBeVisible();
   expect(screen.queryByText('Rowing')).toBeNull();
+});
+
+test('resets the filter to All when a workout is saved', async () => {
+  await openHistory([RUN]);
+  fireEvent.press(screen.getByRole('radio', { name: 'Runs' }));
+  await pressTab('Home');
+  await pressButton('Add workout');
+  await typeInto('Duration', '30');
+
+  await pressButton('Save workout');
+
+  expect(await screen.findByRole('radio', { name: 'All' })).toBeChecked();
 });
 
 test('deletes through the accessibility action, after confirmation', async () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { listRoutes } from '../services/database/routes';
 import { buildGpx, removeTimestamps } from '../test/gpx';
-import { pressButton, pressTab } from '../test/interactions';
+import { doublePressButton, pressButton, pressTab } from '../test/interactions';
 import { renderApp } from '../test/renderApp';
 import { createFixes } from '../test/tracks';
 
@@ -50,6 +50,19 @@ test('saves a file without timestamps as a route, under a name that fits', async
   expect(await account.database.read(listRoutes)).toMatchObject([
     { name: '🍺'.repeat(40), distanceM: 1800 },
   ]);
+});
+
+test('stores one route on a double tap of Save', async () => {
+  const { controls, account } = await openImportScreen();
+  const text = buildGpx([removeTimestamps(FIXES)], { name: 'Canal loop' });
+  controls.filePicker.queueFiles([{ name: 'plan.gpx', text }]);
+  await pressButton('Choose files');
+  await pressButton('Save as route');
+
+  await doublePressButton('Save route');
+
+  await screen.findByText('Saved to your routes');
+  expect(await account.database.read(listRoutes)).toHaveLength(1);
 });
 
 test('says so when the picker cannot open', async () => {

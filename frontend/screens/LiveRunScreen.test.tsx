@@ -6,7 +6,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { App } from '../App';
 import type { StandInControls } from '../dev/standIns';
 import type { LocationPermission } from '../services/device/location';
-import { pressButton } from '../test/interactions';
+import { doublePressButton, pressButton } from '../test/interactions';
 import { buildRoute } from '../test/records';
 import { renderApp, type RenderOptions } from '../test/renderApp';
 
@@ -49,6 +49,14 @@ describe('Run setup', () => {
     await screen.findByText('GPS ±31 m');
     expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
     await pressButton('Start anyway');
+    expect(await screen.findByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+  });
+
+  it('opens Live run on a double tap of Start', async () => {
+    await openRunSetup();
+
+    await doublePressButton('Start');
+
     expect(await screen.findByRole('button', { name: 'Pause' })).toBeOnTheScreen();
   });
 

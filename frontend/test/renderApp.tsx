@@ -6,6 +6,7 @@ import { act, configure, render, screen } from '@testing-library/react-native';
 import { App } from '../App';
 import { createInMemoryApi } from '../dev/inMemoryApi';
 import type { Profile } from '../domain/models';
+import { waitForTabTransition } from './interactions';
 import { buildProfile } from './records';
 import { signIn } from './signIn';
 import { launchPhone, TEST_EMAIL, type SignedInPhone, type TestPhone } from './testPhone';
@@ -38,5 +39,6 @@ export async function renderApp({ profile = {}, prepare }: RenderOptions = {}) {
   await prepare?.(phone);
   render(<App services={phone} />);
   await screen.findByText(profile ? 'Earned this week' : 'A little about you');
+  await waitForTabTransition();
   return phone;
 }

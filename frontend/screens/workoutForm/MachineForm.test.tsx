@@ -3,8 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { listOperations } from '../../services/database/outbox';
 import { getLatestWorkout } from '../../services/database/workouts';
 import type { Account } from '../../services/session/account';
-import { pressButton, typeInto } from '../../test/interactions';
+import { doublePressButton, pressButton, typeInto } from '../../test/interactions';
 import { renderApp } from '../../test/renderApp';
+import { listLocalWorkouts } from '../../test/testPhone';
 
 async function saveWorkout(account: Account) {
   await pressButton('Save workout');
@@ -105,4 +106,15 @@ test('asks before closing a form with typed text', async () => {
   await pressButton('Close');
 
   expect(await screen.findByText('Leave without saving?')).toBeVisible();
+});
+
+test('stores one workout on a double tap of Save', async () => {
+  const { account } = await renderApp();
+  await pressButton('Add workout');
+  await typeInto('Duration', '30');
+
+  await doublePressButton('Save workout');
+
+  await screen.findByRole('heading', { name: 'History' });
+  expect(await listLocalWorkouts(account)).toHaveLength(1);
 });

@@ -163,6 +163,18 @@ describe('expiry', () => {
     expect(await listServerWorkouts(phone.server, 'other@example.com')).toEqual([]);
   });
 
+  test('ignores a 401 for the old token that arrives after signing in again', async () => {
+    const phone = await setUpPhone();
+    jest.spyOn(phone.device, 'fetch').mockImplementationOnce(async () => {
+      await signIn(phone, phone.server, TEST_EMAIL);
+      return new Response(null, { status: 401 });
+    });
+
+    await expect(phone.account.api.GET('/me')).rejects.toMatchObject({ status: 401 });
+
+    expect(phone.session.getState().status).toBe('signedIn');
+  });
+
   test('can be postponed', async () => {
     const { session } = await setUpExpiredSession();
 

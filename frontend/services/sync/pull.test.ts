@@ -1,5 +1,5 @@
 import { createInMemoryApi } from '../../dev/inMemoryApi';
-import { buildPoints, buildRoute, buildWorkout } from '../../test/records';
+import { buildPoints, buildProfile, buildRoute, buildWorkout } from '../../test/records';
 import { signIn } from '../../test/signIn';
 import {
   createSignedInPhone,
@@ -11,6 +11,7 @@ import {
   type SignedInPhone,
 } from '../../test/testPhone';
 import { serializeWorkout } from '../api/wireFormat';
+import { getProfile } from '../database/profile';
 import { listRoutes } from '../database/routes';
 import { pullChanges } from './pull';
 import { getSyncState } from './sync';
@@ -129,6 +130,15 @@ describe('a pull while changes are still queued', () => {
     await pullChanges(phone.account);
 
     expect(getSessionProfile(phone)).toMatchObject({ weightKg: 77, units: 'mi' });
+  });
+
+  test('keeps a profile that has not been uploaded yet', async () => {
+    const { account } = await setUpStoppedSync();
+    await account.store.createProfile(buildProfile({ weightKg: 60 }));
+
+    await pullChanges(account);
+
+    expect(await account.database.read(getProfile)).toMatchObject({ weightKg: 60 });
   });
 
   test('does not bring back a deleted workout', async () => {

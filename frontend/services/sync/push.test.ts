@@ -114,6 +114,17 @@ describe('a failed workout', () => {
   });
 });
 
+test('deletes a workout that the server reports as gone, without waiting for a pull', async () => {
+  const { server, account } = await setUpPhone();
+  await account.api.DELETE('/workouts/{id}', { params: { path: { id: OLDER.id } } });
+  server.setFault(({ method }) => (method === 'GET' ? 503 : null));
+
+  await account.store.createWorkout(OLDER);
+  await expect(account.sync.syncNow()).rejects.toMatchObject({ status: 503 });
+
+  expect(await listLocalWorkouts(account)).toEqual([]);
+});
+
 test('keeps an edit that is made while the previous one is in flight', async () => {
   const { server, account } = await setUpPhone();
   await account.store.createWorkout(OLDER);
