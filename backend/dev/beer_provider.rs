@@ -2,7 +2,8 @@
 
 use async_trait::async_trait;
 use hopmile::untappd::{
-    BeerProvider, Checkin, CheckinPage, ListedBeer, Place, Position, ProviderError, RatedBeer,
+    BeerProvider, Checkin, CheckinPage, ListedBeer, Position, ProviderError, RatedBeer,
+    VenueListing,
 };
 
 const METRES_PER_DEGREE: f64 = 111_195.0;
@@ -50,7 +51,7 @@ impl BeerProvider for SampleBeerProvider {
             for &beer_id in beer_ids {
                 checkins.push(Checkin {
                     id: checkins.len() as i64,
-                    place: Place {
+                    listing: VenueListing {
                         id: venue_id,
                         name: name.to_owned(),
                         position: offset_position(center, east_m, north_m),

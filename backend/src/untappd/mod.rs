@@ -16,7 +16,7 @@ pub use client::{Credentials, UntappdClient};
 pub use config::UntappdConfig;
 pub use geo::Position;
 pub use provider::{
-    BeerProvider, Checkin, CheckinPage, ListedBeer, Place, ProviderError, RatedBeer,
+    BeerProvider, Checkin, CheckinPage, ListedBeer, ProviderError, RatedBeer, VenueListing,
 };
 pub use service::{BeerSearchResults, BeerService, NearbyVenues};
 

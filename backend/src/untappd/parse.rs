@@ -9,7 +9,7 @@ use serde_json::Value;
 
 use super::categories::VenueCategories;
 use super::geo::Position;
-use super::provider::{Checkin, CheckinPage, ListedBeer, Place, ProviderError, RatedBeer};
+use super::provider::{Checkin, CheckinPage, ListedBeer, ProviderError, RatedBeer, VenueListing};
 
 /// A longer name could not be saved as a favourite beer.
 const MAX_NAME_LENGTH: usize = 200;
@@ -152,14 +152,14 @@ impl RawCheckin {
     fn into_checkin(self) -> Option<Checkin> {
         Some(Checkin {
             id: self.checkin_id,
-            place: self.venue?.into_place()?,
+            listing: self.venue?.into_listing()?,
             beer: self.item.into_rated_beer(self.rating_score)?,
         })
     }
 }
 
 impl RawVenue {
-    fn into_place(self) -> Option<Place> {
+    fn into_listing(self) -> Option<VenueListing> {
         let position = Position {
             lat: self.location.lat,
             lon: self.location.lng,
@@ -167,7 +167,7 @@ impl RawVenue {
         if !position.is_valid() || !self.categories.is_public_beer_venue() {
             return None;
         }
-        Some(Place {
+        Some(VenueListing {
             id: self.venue_id,
             name: clean_name(&self.venue_name)?,
             position,

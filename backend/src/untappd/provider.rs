@@ -46,7 +46,7 @@ pub struct RatedBeer {
 
 /// A public venue that serves beer.
 #[derive(Debug, Clone, PartialEq, Serialize, Deserialize)]
-pub struct Place {
+pub struct VenueListing {
     pub id: i64,
     pub name: String,
     pub position: Position,
@@ -56,7 +56,7 @@ pub struct Place {
 #[derive(Debug, Clone, PartialEq)]
 pub struct Checkin {
     pub id: i64,
-    pub place: Place,
+    pub listing: VenueListing,
     pub beer: RatedBeer,
 }
 

@@ -5,7 +5,7 @@ use std::collections::{BTreeMap, HashSet};
 use serde::{Deserialize, Serialize};
 
 use super::geo::{Position, VENUE_RADIUS_M};
-use super::provider::{Checkin, Place, RatedBeer};
+use super::provider::{Checkin, RatedBeer, VenueListing};
 
 const MAX_VENUE_COUNT: usize = 20;
 const MAX_TOP_BEER_COUNT: usize = 3;
@@ -13,7 +13,7 @@ const MAX_TOP_BEER_COUNT: usize = 3;
 /// A venue with the mean rating of each beer that was checked in there.
 #[derive(Serialize, Deserialize)]
 pub struct FeedVenue {
-    pub place: Place,
+    pub listing: VenueListing,
     pub beers: Vec<RatedBeer>,
 }
 
@@ -23,9 +23,9 @@ pub fn group_checkins(mut checkins: Vec<Checkin>) -> Vec<FeedVenue> {
     checkins.retain(|checkin| seen_ids.insert(checkin.id));
 
     let mut venues: BTreeMap<i64, FeedVenue> = BTreeMap::new();
-    for Checkin { place, beer, .. } in checkins {
-        let venue = venues.entry(place.id).or_insert(FeedVenue {
-            place,
+    for Checkin { listing, beer, .. } in checkins {
+        let venue = venues.entry(listing.id).or_insert(FeedVenue {
+            listing,
             beers: Vec::new(),
         });
         venue.beers.push(beer);
@@ -52,7 +52,7 @@ pub fn select_nearest_venues(venues: Vec<FeedVenue>, origin: Position) -> Vec<(F
     let mut nearest: Vec<_> = venues
         .into_iter()
         .map(|venue| {
-            let distance_m = origin.calculate_distance_m(venue.place.position);
+            let distance_m = origin.calculate_distance_m(venue.listing.position);
             (venue, distance_m)
         })
         .filter(|(_, distance_m)| *distance_m <= VENUE_RADIUS_M)

@@ -118,7 +118,7 @@ impl Refresher {
     ) -> sqlx::Result<()> {
         let mut venue_ids: Vec<i64> = select_nearest_venues(venues, origin)
             .iter()
-            .map(|(venue, _)| venue.place.id)
+            .map(|(venue, _)| venue.listing.id)
             .collect();
         let top_beers = cache::read_top_beers(&self.db, &venue_ids).await?;
         venue_ids.retain(|venue_id| !top_beers.contains_key(venue_id));

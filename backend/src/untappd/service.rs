@@ -94,7 +94,7 @@ impl BeerService {
             .await?;
 
         let nearest = select_nearest_venues(feed.value, origin);
-        let venue_ids: Vec<i64> = nearest.iter().map(|(venue, _)| venue.place.id).collect();
+        let venue_ids: Vec<i64> = nearest.iter().map(|(venue, _)| venue.listing.id).collect();
         let mut top_beers = cache::read_top_beers(&self.db, &venue_ids).await?;
         let oldest_age = top_beers
             .values()
@@ -102,13 +102,13 @@ impl BeerService {
             .fold(feed.age, Ord::max);
         let venues = nearest
             .into_iter()
-            .map(|(FeedVenue { place, beers }, distance_m)| {
-                let globally_rated = top_beers.remove(&place.id).map(|cached| cached.value);
+            .map(|(FeedVenue { listing, beers }, distance_m)| {
+                let globally_rated = top_beers.remove(&listing.id).map(|cached| cached.value);
                 Venue {
-                    external_id: place.id.to_string(),
-                    name: place.name,
-                    lat: place.position.lat,
-                    lon: place.position.lon,
+                    external_id: listing.id.to_string(),
+                    name: listing.name,
+                    lat: listing.position.lat,
+                    lon: listing.position.lon,
                     distance_m: distance_m.round() as u32,
                     top_beers: select_top_beers(globally_rated.unwrap_or_default(), beers),
                     fetched_at: feed.fetched_at,

@@ -5,9 +5,7 @@ use crate::invites::{accept_invite, get_invite_code};
 use crate::support::fixtures::{
     create_chunk, create_profile, create_route, create_workout, merge_fields,
 };
-use crate::support::{TestApp, TestClient};
-
-const EMAIL: &str = "sam@example.com";
+use crate::support::{EMAIL, TestApp, TestClient};
 
 async fn start_with_profile() -> (TestApp, TestClient) {
     let app = TestApp::start().await;

@@ -1,9 +1,7 @@
 use futures_util::future::join_all;
 use serde_json::json;
 
-use crate::support::TestApp;
-
-const EMAIL: &str = "sam@example.com";
+use crate::support::{EMAIL, TestApp};
 
 fn create_wrong_code(code: &str, offset: u32) -> String {
     format!(

@@ -12,10 +12,8 @@ use tokio::net::TcpStream;
 
 use crate::support::fixtures::{create_chunk, create_workout};
 use crate::support::{
-    DatabaseProxy, ProxyMode, ServerProcess, SmtpMode, TestApp, TestClient, wait_until,
+    DatabaseProxy, EMAIL, ProxyMode, ServerProcess, SmtpMode, TestApp, TestClient, wait_until,
 };
-
-const EMAIL: &str = "sam@example.com";
 
 /// Blocks inserts into `workouts` until the transaction ends.
 async fn lock_workouts(app: &TestApp) -> Transaction<'static, Postgres> {

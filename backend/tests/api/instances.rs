@@ -2,9 +2,7 @@
 
 use serde_json::json;
 
-use crate::support::TestApp;
-
-const EMAIL: &str = "sam@example.com";
+use crate::support::{EMAIL, TestApp};
 
 #[tokio::test]
 async fn a_code_from_one_instance_signs_in_on_another() {

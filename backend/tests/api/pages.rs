@@ -4,9 +4,7 @@ use url::form_urlencoded;
 
 use crate::invites::get_invite_code;
 use crate::support::fixtures::{create_profile, merge_fields};
-use crate::support::{TestApp, TestResponse};
-
-const EMAIL: &str = "sam@example.com";
+use crate::support::{EMAIL, TestApp, TestResponse};
 
 async fn submit_form(app: &TestApp, path: &str, fields: &[(&str, &str)]) -> TestResponse {
     let body = form_urlencoded::Serializer::new(String::new())

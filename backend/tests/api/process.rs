@@ -114,3 +114,10 @@ async fn a_body_above_two_mebibytes_is_refused() {
         .await
         .expect_error(413, "payload_too_large");
 }
+
+#[tokio::test]
+async fn a_users_data_is_not_cached() {
+    let (_app, user) = TestApp::start_signed_in().await;
+
+    assert_eq!(user.get("/me").await.headers["cache-control"], "no-store");
+}

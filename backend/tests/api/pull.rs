@@ -183,3 +183,21 @@ async fn an_invalid_cursor_is_named() {
             .expect_invalid_field("cursor");
     }
 }
+
+#[tokio::test]
+async fn the_restore_procedure_moves_later_changes_past_every_cursor() {
+    let (app, user) = TestApp::start_signed_in().await;
+    let mut replica = Replica {
+        cursor: 500,
+        ..Replica::default()
+    };
+
+    // The statement in docs/server.md.
+    app.execute_sql("UPDATE users SET revision = extract(epoch FROM now()) * 1000000")
+        .await;
+    user.create("/workouts", &create_workout()).await;
+
+    assert_eq!(replica.pull(&user).await, [1]);
+    // The app detects a restore by this jump, and holds the cursor in a double.
+    assert!((1_000_500..1 << 53).contains(&replica.cursor));
+}

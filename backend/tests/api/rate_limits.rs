@@ -1,9 +1,8 @@
 use reqwest::Method;
 use serde_json::json;
 
-use crate::support::{TestApp, TestResponse};
+use crate::support::{EMAIL, TestApp, TestResponse};
 
-const EMAIL: &str = "sam@example.com";
 const CLIENT_LIMIT: (&str, &str) = ("CLIENT_CODE_REQUESTS_PER_HOUR", "1");
 const TRUSTED_LOOPBACK: (&str, &str) = ("TRUSTED_PROXIES", "127.0.0.0/8,10.0.0.0/8");
 

@@ -56,6 +56,22 @@ async fn post_accepts_the_times_of_a_wrong_clock() {
 }
 
 #[tokio::test]
+async fn post_accepts_the_largest_values_that_the_app_produces() {
+    let (_app, user) = TestApp::start_signed_in().await;
+    // The first three are those of frontend/domain/serverLimits.ts.
+    let values = json!({
+        "durationSec": 10_000_000, "distanceM": 100_000_000, "calories": 100_000,
+        "beersEarned": 10_000.0, "utcOffsetMin": 840, "weightKgSnapshot": 250.0,
+        "beerNameSnapshot": "🍺".repeat(200), "beerKcalSnapshot": 1000, "avgHr": 250, "maxHr": 250,
+        "pointCount": 100_000,
+    });
+
+    user.post("/workouts", &merge_fields(create_workout(), &values))
+        .await
+        .expect_status(201);
+}
+
+#[tokio::test]
 async fn post_counts_notes_in_characters() {
     let (_app, user) = TestApp::start_signed_in().await;
     let workout = merge_fields(create_workout(), &json!({ "notes": "🍺".repeat(2000) }));

@@ -14,6 +14,9 @@ use super::server::Settings;
 use super::smtp::SmtpListener;
 use super::{ServerProcess, TestClient, TestResponse};
 
+/// The address that `start_signed_in` uses.
+pub const EMAIL: &str = "sam@example.com";
+
 const MAIL_FROM: &str = "Hopmile <hello@hopmile.test>";
 const POOL_SIZE: u32 = 4;
 
@@ -35,7 +38,7 @@ impl TestApp {
 
     pub async fn start_signed_in() -> (Self, TestClient) {
         let app = Self::start().await;
-        let user = app.sign_in("sam@example.com").await;
+        let user = app.sign_in(EMAIL).await;
         (app, user)
     }
 

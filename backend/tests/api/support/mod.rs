@@ -11,7 +11,7 @@ mod smtp;
 
 use std::time::Duration;
 
-pub use self::app::TestApp;
+pub use self::app::{EMAIL, TestApp};
 pub use self::client::{TestClient, TestResponse};
 pub use self::proxy::{DatabaseProxy, ProxyMode};
 pub use self::server::ServerProcess;
