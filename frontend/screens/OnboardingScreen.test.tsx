@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getProfile } from '../services/database/profile';
-import { pressButton, typeInto } from '../test/interactions';
+import { pressButton, typeInto, waitForTabTransition } from '../test/interactions';
 import { renderApp } from '../test/renderApp';
 
 async function completeBodyStep() {
@@ -21,6 +21,7 @@ test('stores the answers of all three steps', async () => {
   await pressButton('Skip for now');
   await pressButton('Not now');
   await screen.findByText('Earned this week');
+  await waitForTabTransition();
 
   expect(await account.database.read(getProfile)).toMatchObject({
     weightKg: 72.5,

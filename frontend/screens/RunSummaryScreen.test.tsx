@@ -3,7 +3,7 @@ import { BackHandler } from 'react-native';
 
 import { START_TIME_MS } from '../dev/standIns/clock';
 import { getLatestWorkout } from '../services/database/workouts';
-import { pressButton } from '../test/interactions';
+import { pressButton, waitForTabTransition } from '../test/interactions';
 import { buildWorkout } from '../test/records';
 import { renderApp } from '../test/renderApp';
 import type { SignedInPhone } from '../test/testPhone';
@@ -51,6 +51,7 @@ describe('Run summary', () => {
     await pressButton('Save');
 
     await screen.findByRole('heading', { name: 'History' });
+    await waitForTabTransition();
     expect(await getSavedWorkout(phone)).toMatchObject({ avgHr: 150, maxHr: 160 });
   });
 
@@ -73,6 +74,7 @@ describe('Run summary', () => {
     await pressButton('Save');
 
     await screen.findByRole('heading', { name: 'History' });
+    await waitForTabTransition();
     expect(await getSavedWorkout(phone)).toMatchObject({ durationSec: 720 });
   });
 

@@ -3,13 +3,19 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { listOperations } from '../../services/database/outbox';
 import { getLatestWorkout } from '../../services/database/workouts';
 import type { Account } from '../../services/session/account';
-import { doublePressButton, pressButton, typeInto } from '../../test/interactions';
+import {
+  doublePressButton,
+  pressButton,
+  typeInto,
+  waitForTabTransition,
+} from '../../test/interactions';
 import { renderApp } from '../../test/renderApp';
 import { listLocalWorkouts } from '../../test/testPhone';
 
 async function saveWorkout(account: Account) {
   await pressButton('Save workout');
   await screen.findByRole('heading', { name: 'History' });
+  await waitForTabTransition();
   return account.database.read(getLatestWorkout);
 }
 
@@ -116,5 +122,6 @@ test('stores one workout on a double tap of Save', async () => {
   await doublePressButton('Save workout');
 
   await screen.findByRole('heading', { name: 'History' });
+  await waitForTabTransition();
   expect(await listLocalWorkouts(account)).toHaveLength(1);
 });

@@ -95,6 +95,12 @@ describe('a failed workout', () => {
     expect(await listServerWorkouts(server)).toEqual([]);
   });
 
+  test('holds back its points', async () => {
+    const { server } = await setUpFailedWorkout();
+
+    expect(server.requests.filter(({ path }) => path.endsWith('/points'))).toEqual([]);
+  });
+
   test('uploads after Retry', async () => {
     const { server, account } = await setUpFailedWorkout();
 
