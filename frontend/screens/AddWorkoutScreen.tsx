@@ -6,7 +6,7 @@ import { useServices } from '../contexts/ServicesContext';
 import { createProfileSnapshot } from '../domain/calories';
 import { createMachineWorkout, EMPTY_MACHINE_FORM } from '../domain/machineWorkout';
 import { useCreateWorkout } from '../hooks/useWorkouts';
-import { FULL_HISTORY } from '../navigation/destinations';
+import { createFullHistoryParams } from '../navigation/destinations';
 import type { RootScreenProps } from '../navigation/types';
 import { MachineForm } from './workoutForm/MachineForm';
 
@@ -25,7 +25,7 @@ export function AddWorkoutScreen({ navigation }: RootScreenProps<'AddWorkout'>) 
       onSubmit={(entry) =>
         createWorkout.mutate({ workout: createMachineWorkout(workoutId, entry, snapshot) })
       }
-      onSaved={() => navigation.popTo('Tabs', FULL_HISTORY)}
+      onSaved={() => navigation.popTo('Tabs', createFullHistoryParams())}
     />
   );
 }

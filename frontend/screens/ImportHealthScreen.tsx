@@ -5,7 +5,7 @@ import { ScreenHeader } from '../components/ScreenHeader';
 import { SkeletonRows } from '../components/SkeletonRows';
 import { useHealthPermission } from '../hooks/useHealthPermission';
 import { useSyncState } from '../hooks/useSync';
-import { FULL_HISTORY } from '../navigation/destinations';
+import { createFullHistoryParams } from '../navigation/destinations';
 import type { RootScreenProps } from '../navigation/types';
 import { HealthImportList } from './importHealth/HealthImportList';
 
@@ -16,7 +16,7 @@ export function ImportHealthScreen({ navigation }: RootScreenProps<'ImportHealth
 
   // Until the history is on this phone, a workout imported on another one would look new.
   if (permission === 'granted' && !isRestoring) {
-    const handleImported = () => navigation.popTo('Tabs', FULL_HISTORY);
+    const handleImported = () => navigation.popTo('Tabs', createFullHistoryParams());
     return <HealthImportList header={header} onImported={handleImported} />;
   }
 

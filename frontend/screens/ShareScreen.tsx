@@ -10,7 +10,7 @@ import type { TrackPoint } from '../domain/models';
 import { useFinishedRun } from '../hooks/useFinishedRun';
 import { useTrack } from '../hooks/useTrack';
 import { useWorkout } from '../hooks/useWorkouts';
-import { FULL_HISTORY } from '../navigation/destinations';
+import { createFullHistoryParams } from '../navigation/destinations';
 import type { RootScreenProps } from '../navigation/types';
 import { radii, spacing } from '../theme';
 import { ShareContent } from './share/ShareContent';
@@ -45,7 +45,7 @@ export function ShareScreen({ navigation, route }: RootScreenProps<'Share'>) {
           title="This workout was deleted"
           message="Pick another one from History to share."
           actionLabel="Open History"
-          onAction={() => navigation.popTo('Tabs', FULL_HISTORY)}
+          onAction={() => navigation.popTo('Tabs', createFullHistoryParams())}
         />
       )}
     </Screen>

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 
 import { showInfoToast } from '../../components/toast';
 import { useAccount } from '../../contexts/AccountContext';
-import { FULL_HISTORY } from '../../navigation/destinations';
+import { createFullHistoryParams } from '../../navigation/destinations';
 import type { RootScreenProps } from '../../navigation/types';
 import { getRecorderErrorMessage } from '../../services/recording/errors';
 import type { SaveChanges } from '../../services/recording/recorder';
@@ -26,7 +26,7 @@ export function useSummaryCommands() {
       switch (command.name) {
         case 'save':
           await recorder.save(command.changes);
-          return navigation.popTo('Tabs', FULL_HISTORY);
+          return navigation.popTo('Tabs', createFullHistoryParams());
         case 'discard':
           await recorder.discard();
           return navigation.popTo('Tabs');

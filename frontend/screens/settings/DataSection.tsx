@@ -9,7 +9,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { showErrorToast } from '../../components/toast';
 import { useServices } from '../../contexts/ServicesContext';
 import { useExportData } from '../../hooks/useExportData';
-import { FULL_HISTORY } from '../../navigation/destinations';
+import { createFullHistoryParams } from '../../navigation/destinations';
 import { spacing } from '../../theme';
 
 export function DataSection() {
@@ -26,7 +26,7 @@ export function DataSection() {
       <ListRow
         icon="time"
         title="Past workouts"
-        onPress={() => navigation.navigate('Tabs', FULL_HISTORY, { pop: true })}
+        onPress={() => navigation.navigate('Tabs', createFullHistoryParams(), { pop: true })}
       />
       <ListRow
         icon="document-attach"
