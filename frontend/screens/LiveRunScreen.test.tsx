@@ -158,6 +158,14 @@ describe('Live run', () => {
     expect(await screen.findByText(/your run paused when you left the app/)).toBeOnTheScreen();
   });
 
+  it('asks for the location again when it is revoked during the run', async () => {
+    const { controls } = await startRun();
+
+    await changePermissionInSettings(controls, 'denied');
+
+    expect(await screen.findByText(/precise location to keep recording/)).toBeOnTheScreen();
+  });
+
   it('keeps the screen awake without background tracking, until a pause', async () => {
     await startRun({ profile: { backgroundTracking: false } });
     expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);

@@ -5,7 +5,7 @@ import { createSqlJsDatabase, type DatabaseSnapshot } from '../../dev/standIns/s
 import { launchAndStartRun, launchRecorder, relaunchRecorder } from '../../test/recorder';
 import { buildProfile } from '../../test/records';
 import { signIn } from '../../test/signIn';
-import { expectWithin } from '../../test/tracks';
+import { createFixes, expectWithin } from '../../test/tracks';
 import { createAppServices } from '../createAppServices';
 import { countFixes } from '../database/activeRun';
 import { listPoints } from '../database/pointChunks';
@@ -53,11 +53,24 @@ describe('after a kill', () => {
   it('continues when the system relaunches the app in the background', async () => {
     const killedApp = await launchAndStartRun();
     await killedApp.runFor(300);
-    killedApp.controls.clock.advance(20_000);
+    killedApp.controls.clock.advance(31_000);
 
     const { runFor, finishRun } = await relaunchRecorder(killedApp, false);
     await runFor(300);
     expect((await finishRun()).workout).toMatchObject({ durationSec: 600, calories: 154 });
+  });
+
+  it('keeps the fixes for which the system relaunches the app within 30 s', async () => {
+    const killedApp = await launchAndStartRun();
+    const fixes = createFixes({ durationSec: 330, startMs: killedApp.controls.clock.getNowMs() });
+    killedApp.controls.clock.advance(300_000);
+    await killedApp.recorder.addFixes(fixes.slice(0, 301));
+    killedApp.controls.clock.advance(30_000);
+
+    const { recorder, finishRun } = await relaunchRecorder(killedApp, false);
+    await recorder.addFixes(fixes.slice(301));
+
+    expect((await finishRun()).workout).toMatchObject({ durationSec: 330, distanceM: 990 });
   });
 
   it('pauses a continued run when location updates cannot restart', async () => {

@@ -16,6 +16,8 @@ import { allowsBackgroundRecording } from './tracking';
 
 /** After a longer gap, a background launch no longer suggests that the runner is still running. */
 const MAX_RELAUNCH_GAP_MS = 5 * 60_000;
+/** Android can relaunch the app for each batch, whose fixes a pause would exclude. */
+const MAX_UNPAUSED_GAP_MS = 30_000;
 
 /**
  * The time since the run's last stored sign of life becomes a pause. The run then waits for the
@@ -35,12 +37,14 @@ export async function recoverRun(
 
   const interruptedRun = pauseRun(storedRun, lastAliveMs, 'interrupted');
   const profile = await database.read(getProfile);
+  const gapMs = clock.getNowMs() - lastAliveMs;
   const shouldContinue =
-    clock.getNowMs() - lastAliveMs <= MAX_RELAUNCH_GAP_MS &&
+    gapMs <= MAX_RELAUNCH_GAP_MS &&
     profile !== null &&
     allowsBackgroundRecording(await device.location.getPermission(), profile) &&
     // Read after the last await, so that the recorder sees every later change.
     !device.isForeground.getValue();
+  if (shouldContinue && gapMs <= MAX_UNPAUSED_GAP_MS) return { run: storedRun, clock };
   return {
     run: shouldContinue ? resumeRun(interruptedRun, clock.getNowMs()) : interruptedRun,
     clock,
