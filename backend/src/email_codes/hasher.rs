@@ -9,7 +9,10 @@ use tokio::sync::Semaphore;
 
 const MIN_SECRET_LENGTH: usize = 32;
 
-/// Each hash occupies a core and 19 MiB.
+/// OWASP lists these as equal in strength to the default of 19 MiB and 2 iterations.
+const MEMORY_KIB: u32 = 7 * 1024;
+const ITERATION_COUNT: u32 = 5;
+/// Each hash occupies a core and `MEMORY_KIB`.
 const MAX_CONCURRENT_HASHES: usize = 2;
 
 pub struct CodeHasher {
@@ -70,7 +73,7 @@ impl CodeHasher {
             self.secret.as_bytes(),
             Algorithm::Argon2id,
             Version::V0x13,
-            Params::DEFAULT,
+            Params::new(MEMORY_KIB, ITERATION_COUNT, 1, None)?,
         )?;
         let lock_buffers = || {
             self.idle_buffers
