@@ -64,7 +64,6 @@ export function createMachineSchema(unit: DistanceUnit, getNowMs: () => number) 
 }
 
 export type MachineFormValues = z.input<ReturnType<typeof createMachineSchema>>;
-export type MachineFormOutput = z.output<ReturnType<typeof createMachineSchema>>;
 
 export const EMPTY_MACHINE_FORM: MachineFormValues = {
   type: 'treadmill',
