@@ -11,5 +11,10 @@ module.exports = {
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', '(?!(@iconify-icons|'),
   ),
+  // Metro loads the source; in the CommonJS build, Babel cannot detect the gestures' worklets.
+  moduleNameMapper: {
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   testTimeout: 60_000,
 };

@@ -101,7 +101,12 @@ export function BeerGlass({ fill, height, pourDelayMs }: BeerGlassProps) {
           <Circle key={bubble.cy} {...bubble} fill={beerColors.shine} />
         ))}
         {isDetailed && (
-          <Path d="M13.5 31L17 82" stroke={beerColors.shine} strokeWidth={3} strokeLinecap="round" />
+          <Path
+            d="M13.5 31L17 82"
+            stroke={beerColors.shine}
+            strokeWidth={3}
+            strokeLinecap="round"
+          />
         )}
         <Path
           d={GLASS_PATH}
