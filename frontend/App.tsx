@@ -11,7 +11,7 @@ import { ServicesContext } from './contexts/ServicesContext';
 import { RootNavigator } from './navigation/RootNavigator';
 import { RecoveryScreen } from './screens/RecoveryScreen';
 import type { AppServices } from './services/createAppServices';
-import { fontAssets } from './theme';
+import { fontAssets, SystemTheme } from './theme';
 
 export function App({ services }: { services: AppServices }) {
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...iconFontAssets });
@@ -22,12 +22,14 @@ export function App({ services }: { services: AppServices }) {
       <SafeAreaProvider>
         <ServicesContext value={services}>
           <QueryClientProvider client={services.queryClient}>
-            <StatusBar style="auto" />
-            {/* The recorder lives outside React, so it continues when a screen throws. */}
-            <ErrorBoundary FallbackComponent={RecoveryScreen}>
-              <RootNavigator />
-            </ErrorBoundary>
-            <ToastHost />
+            <SystemTheme>
+              <StatusBar style="auto" />
+              {/* The recorder lives outside React, so it continues when a screen throws. */}
+              <ErrorBoundary FallbackComponent={RecoveryScreen}>
+                <RootNavigator />
+              </ErrorBoundary>
+              <ToastHost />
+            </SystemTheme>
           </QueryClientProvider>
         </ServicesContext>
       </SafeAreaProvider>

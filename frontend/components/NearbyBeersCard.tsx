@@ -94,7 +94,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-around',
+    // At the edge, the credit stays clear of the centre tab button.
+    justifyContent: 'space-between',
     gap: spacing.xs,
   },
 });

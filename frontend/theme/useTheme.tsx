@@ -11,14 +11,19 @@ export interface Theme {
 export const lightTheme: Theme = { colors: lightColors, isDark: false };
 export const darkTheme: Theme = { colors: darkColors, isDark: true };
 
-const ThemeOverrideContext = createContext<Theme | null>(null);
+const ThemeContext = createContext(lightTheme);
 
 /** Gives its children `theme`, whatever the system setting is. */
 export function ThemeOverride({ theme, children }: { theme: Theme; children: ReactNode }) {
-  return <ThemeOverrideContext value={theme}>{children}</ThemeOverrideContext>;
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
+/** The one subscription to the system setting, so that every view changes in the same render. */
+export function SystemTheme({ children }: { children: ReactNode }) {
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
 export function useTheme(): Theme {
-  const systemTheme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
-  return useContext(ThemeOverrideContext) ?? systemTheme;
+  return useContext(ThemeContext);
 }
