@@ -4,7 +4,7 @@ import { START_TIME_MS } from '../../dev/standIns/clock';
 import type { TestAccount } from '../support/account';
 import { finishRun, getButton, recordRun, startRun } from '../support/run';
 import { expect, test } from '../support/scenes';
-import { breakDatabase, stallDatabaseReads } from './databaseFaults';
+import { breakDatabase, stallDatabaseReads, waitForSync } from './databaseFaults';
 
 const DAY_MS = 86_400_000;
 const HOUSE_LAGER = { brewery: null, servingMl: 330, abv: 4.8, externalId: null };
@@ -202,6 +202,7 @@ test('workout detail before its data', async ({ page, phone, account, captureSce
   await account.createMachineWorkout();
   await phone.signIn(account);
   const row = page.getByRole('button', { name: /Rowing/ });
+  await waitForSync(page);
   await expect(row).toBeVisible();
   await breakDatabase(page, 'read');
   await row.click();

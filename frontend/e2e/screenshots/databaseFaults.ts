@@ -20,3 +20,11 @@ export async function stallDatabaseReads(page: Page, readCount: number) {
     account.database.read = (task) => (remainingCount-- > 0 ? read(task) : new Promise(() => {}));
   }, readCount);
 }
+
+/** Lets the first pull finish, so that a fault does not interrupt it. */
+export async function waitForSync(page: Page) {
+  await page.evaluate(async () => {
+    const account = await window.hopmileFlowBridge.launchApp().session.restore();
+    await account?.sync.syncNow();
+  });
+}
