@@ -30,7 +30,7 @@ export function NearbyBeersCard() {
   }
 
   function renderContent() {
-    if (state.status === 'loading') return <SkeletonRows count={2} />;
+    if (state.status === 'loading') return <SkeletonRows count={MAX_VENUE_COUNT} />;
     if (!hasVenues) {
       const { icon, title, message, actionLabel, onAction } = describeMissingVenues(
         state.status,

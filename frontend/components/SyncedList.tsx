@@ -7,6 +7,7 @@ import { useRetrySync, useSyncNow, useSyncState } from '../hooks/useSync';
 import { spacing, TAB_BUTTON_OVERHANG, useTheme } from '../theme';
 import { ErrorState } from './ErrorState';
 import { Notice } from './Notice';
+import { Pill } from './Pill';
 import { SkeletonRows } from './SkeletonRows';
 import { showErrorToast } from './toast';
 
@@ -31,10 +32,7 @@ function SyncNotice({ recordsName }: { recordsName: string }) {
   const retrySync = useRetrySync();
 
   function getNotice() {
-    if (isRestoring && isOnline) {
-      return <Notice icon="cloud-download-outline">{`Restoring your ${recordsName}…`}</Notice>;
-    }
-    if (isRestoring || (!isOnline && pendingCount > 0)) {
+    if (!isOnline && (isRestoring || pendingCount > 0)) {
       return (
         <Notice icon="cloud-offline-outline">
           {isRestoring
@@ -72,6 +70,7 @@ export function SyncedList<Item>({
 }: SyncedListProps<Item>) {
   const { colors } = useTheme();
   const { isRestoring } = useSyncState();
+  const isOnline = useIsOnline();
   const syncNow = useSyncNow();
 
   function handleRefresh() {
@@ -90,7 +89,7 @@ export function SyncedList<Item>({
     />
   );
 
-  if (isError || items.length === 0) {
+  function renderPlaceholder() {
     const placeholder = isError ? (
       <ErrorState title={`Couldn’t load your ${recordsName}`} onRetry={onReload} />
     ) : (
@@ -114,16 +113,32 @@ export function SyncedList<Item>({
   }
 
   return (
-    <FlashList
-      data={items}
-      refreshControl={refreshControl}
-      ListHeaderComponent={<SyncNotice recordsName={recordsName} />}
-      // By default the list holds its position, which would hide a new first row above the top.
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReachedThreshold={2}
-      contentContainerStyle={styles.content}
-      {...listProps}
-    />
+    <>
+      {isError || items.length === 0 ? (
+        renderPlaceholder()
+      ) : (
+        <FlashList
+          data={items}
+          refreshControl={refreshControl}
+          ListHeaderComponent={<SyncNotice recordsName={recordsName} />}
+          // By default the list holds its position, which would hide a new first row above the top.
+          maintainVisibleContentPosition={{ disabled: true }}
+          onEndReachedThreshold={2}
+          contentContainerStyle={styles.content}
+          {...listProps}
+        />
+      )}
+      {/* It floats, so that the rows stay still when the restore ends. */}
+      {isRestoring && isOnline && (
+        <View style={styles.restoreStatus}>
+          <Pill
+            variant="floating"
+            icon="cloud-download-outline"
+            label={`Restoring your ${recordsName}…`}
+          />
+        </View>
+      )}
+    </>
   );
 }
 
@@ -131,5 +146,13 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.md, paddingBottom: spacing.md + TAB_BUTTON_OVERHANG },
   placeholder: { flexGrow: 1 },
   notice: { paddingTop: spacing.xs, paddingBottom: spacing.xxs },
+  restoreStatus: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    bottom: spacing.sm + TAB_BUTTON_OVERHANG,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
   skeleton: { paddingTop: spacing.xs },
 });

@@ -1,7 +1,7 @@
 import { START_TIME_MS } from '../dev/standIns/clock';
 import { deleteWorkout } from './support/forms';
 import { openProgress } from './support/navigation';
-import { finishRun, saveRun, startRun } from './support/run';
+import { finishRun, getButton, saveRun, startRun } from './support/run';
 import { expect, test } from './support/test';
 
 const DAY_MS = 86_400_000;
@@ -44,6 +44,30 @@ test('a restored run downloads its splits and charts', async ({ page, phone, acc
   await page.getByRole('slider', { name: 'Elevation chart' }).click();
   await expect(page.getByText(/^\d+ m at \d\.\d\d km$/)).toBeVisible();
   await phone.expectAccessible();
+});
+
+test('the actions of Workout detail stay still while its charts load', async ({
+  page,
+  phone,
+  account,
+}) => {
+  await account.createRun();
+  await phone.signIn(account);
+  const row = page.getByRole('button', { name: /Afternoon run/ });
+  await expect(row).toBeVisible();
+  await phone.controls.network.setValue(false);
+  await row.click();
+  await expect(page.getByText('You’re offline. Splits and charts')).toBeVisible();
+  const getActionBoxes = () =>
+    Promise.all(
+      ['Delete workout', 'Export GPX', 'Share'].map((name) => getButton(page, name).boundingBox()),
+    );
+  const expectedBoxes = await getActionBoxes();
+
+  await phone.controls.network.setValue(true);
+
+  await expect(page.getByLabel('Pace chart')).toBeVisible();
+  expect(await getActionBoxes()).toEqual(expectedBoxes);
 });
 
 test('personal bests follow a restore and a delete', async ({ page, phone, account }) => {

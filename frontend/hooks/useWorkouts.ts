@@ -1,4 +1,10 @@
-import { useInfiniteQuery, useMutation, useQuery, type InfiniteData } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+} from '@tanstack/react-query';
 
 import { useAccount } from '../contexts/AccountContext';
 import type { StoredWorkout, TrackPoint, Workout, WorkoutChanges } from '../domain/models';
@@ -68,9 +74,15 @@ export function useUpdateWorkout() {
   });
 }
 
+/** Succeeds once the lists have reloaded, so that the screen behind never shows the deleted row. */
 export function useDeleteWorkout() {
   const { store } = useAccount();
-  return useMutation({ mutationFn: (id: string) => store.deleteWorkout(id) });
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (id: string) => store.deleteWorkout(id),
+    onSuccess: () =>
+      queryClient.invalidateQueries({ queryKey: queryKeys.workouts }, { cancelRefetch: false }),
+  });
 }
 
 function flattenPages({ pages }: InfiniteData<StoredWorkout[]>): StoredWorkout[] {

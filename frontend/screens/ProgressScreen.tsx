@@ -98,13 +98,18 @@ export function ProgressScreen({ navigation }: RootScreenProps<'Progress'>) {
     );
   };
 
+  // As a footer, the notice leaves the chart still when the restore ends.
+  const restoreNotice = isRestoring && (isOnline || hasWorkouts) && (
+    <Notice icon="cloud-download-outline">
+      Your history is still downloading, so some workouts may be missing.
+    </Notice>
+  );
+
   return (
-    <Screen header={<ScreenHeader title="Progress" onBack={navigation.goBack} />}>
-      {isRestoring && (isOnline || hasWorkouts) && (
-        <Notice icon="cloud-download-outline">
-          Your history is still downloading, so some workouts may be missing.
-        </Notice>
-      )}
+    <Screen
+      header={<ScreenHeader title="Progress" onBack={navigation.goBack} />}
+      footer={restoreNotice}
+    >
       {renderContent()}
     </Screen>
   );

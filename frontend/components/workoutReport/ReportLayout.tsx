@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   solidBar: { ...shadows.card, borderBottomWidth: StyleSheet.hairlineWidth },
-  barSide: { minWidth: TOUCH_TARGET },
+  barSide: { minWidth: TOUCH_TARGET, flexDirection: 'row', gap: spacing.xs },
   barTitle: { flexShrink: 1 },
   picture: { marginBottom: -radii.xl, overflow: 'hidden' },
   panel: {

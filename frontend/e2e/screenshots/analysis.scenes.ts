@@ -123,7 +123,7 @@ test('workout detail of a long run', async ({ page, phone, account, captureScene
   await captureScene('workout-detail-splits', { includeSmall: true });
 
   await page.getByLabel('Pace chart').click();
-  await scrollToText(page, 'Delete workout');
+  await scrollToText(page, 'River loop');
   await captureScene('workout-detail-end', { includeSmall: true });
 
   await page.getByRole('button', { name: 'Delete workout' }).click();

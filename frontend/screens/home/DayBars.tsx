@@ -35,9 +35,14 @@ export function DayBars({ weekStart, today, days }: DayBarsProps) {
         );
         return (
           <View key={date} style={styles.day}>
-            <View
-              style={[styles.bar, { height, backgroundColor: day ? colors.primary : colors.track }]}
-            />
+            <View style={styles.barArea}>
+              <View
+                style={[
+                  styles.bar,
+                  { height, backgroundColor: day ? colors.primary : colors.track },
+                ]}
+              />
+            </View>
             <Text
               variant={date === today ? 'label' : 'caption'}
               color={date === today ? 'text' : 'textMuted'}
@@ -53,7 +58,8 @@ export function DayBars({ weekStart, today, days }: DayBarsProps) {
 }
 
 const styles = StyleSheet.create({
-  bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 6, paddingTop: spacing.sm },
+  bars: { flexDirection: 'row', gap: 6, paddingTop: spacing.sm },
   day: { flex: 1, gap: spacing.xxs },
+  barArea: { height: MAX_BAR_HEIGHT, justifyContent: 'flex-end' },
   bar: { borderRadius: 5 },
 });

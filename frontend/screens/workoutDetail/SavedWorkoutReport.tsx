@@ -15,6 +15,8 @@ import { useMapPath } from '../../hooks/useMapPath';
 import { usePersonalBests } from '../../hooks/useProgress';
 import { useTrack } from '../../hooks/useTrack';
 import { spacing } from '../../theme';
+import { DeleteWorkoutButton } from './DeleteWorkoutButton';
+import { ExportGpxButton } from './ExportGpxButton';
 import { SyncNotice } from './SyncNotice';
 import { TrackNotice } from './TrackNotice';
 import { WorkoutDetails } from './WorkoutDetails';
@@ -41,11 +43,20 @@ export function SavedWorkoutReport({ workout, onDelete }: SavedWorkoutReportProp
       workoutType={workout.type}
       path={path}
       topLeft={<IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />}
-      topRight={<IconButton icon="create-outline" label="Edit" onPress={handleEdit} />}
+      topRight={
+        <>
+          <DeleteWorkoutButton onDelete={onDelete} />
+          <IconButton icon="create-outline" label="Edit" onPress={handleEdit} />
+        </>
+      }
     >
       <ReportOverview workout={workout} />
+      {/* The actions precede everything that loads or syncs, which would move them during a press. */}
+      <View style={styles.actions}>
+        <ReportActions workout={workout} points={points} />
+        {workout.pointCount > 0 && <ExportGpxButton workout={workout} />}
+      </View>
       <SyncNotice workout={workout} />
-      <ReportActions workout={workout} points={points} />
       {workout.notes && (
         <View style={styles.notes}>
           <SectionHeader title="Notes" />
@@ -55,11 +66,12 @@ export function SavedWorkoutReport({ workout, onDelete }: SavedWorkoutReportProp
       <PersonalBestCard title="Personal best" bests={heldBests ?? []} />
       {workout.pointCount > 0 && <TrackNotice track={track} />}
       <TrackAnalysis points={points} elevationGainM={workout.elevationGainM} />
-      <WorkoutDetails workout={workout} onDelete={onDelete} />
+      <WorkoutDetails workout={workout} />
     </ReportLayout>
   );
 }
 
 const styles = StyleSheet.create({
+  actions: { gap: spacing.xxs },
   notes: { gap: spacing.xxs },
 });
