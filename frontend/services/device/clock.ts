@@ -1,4 +1,6 @@
 export interface Clock {
-  /** Wall-clock time. It can move backwards when the user or the network sets it. */
+  /** Wall-clock time. It jumps in either direction when the user or the network sets it. */
   getNowMs(): number;
+  /** Time since boot, sleep included. Setting the wall clock does not change it. */
+  getUptimeMs(): number;
 }

@@ -82,10 +82,20 @@ describe('receiving fixes', () => {
   it('R6: loses nothing when the clock is set back 60 s', async () => {
     const { controls, runFor, finishRun } = await launchAndStartRun();
     await runFor(300);
-    controls.clock.advance(-60_000);
+    controls.clock.adjustWallClock(-60_000);
     await runFor(300, 1);
     const { workout } = await finishRun();
     expectWithin(workout.durationSec, 600);
+    expectWithin(workout.distanceM, 1800);
+  });
+
+  it('adds no time when the clock is set forwards an hour', async () => {
+    const { controls, runFor, finishRun } = await launchAndStartRun();
+    await runFor(300);
+    controls.clock.adjustWallClock(3_600_000);
+    await runFor(300, 1);
+    const { workout } = await finishRun();
+    expect(workout.durationSec).toBe(600);
     expectWithin(workout.distanceM, 1800);
   });
 

@@ -1,5 +1,6 @@
 /** The phone's own services, configured by the build's settings. */
 import type { DeviceServices } from '..';
+import { phoneClock } from './clock';
 import { phoneDatabase } from './database';
 import { DateTimePicker } from './DateTimePicker';
 import { fetchWholeResponse } from './fetch';
@@ -25,7 +26,7 @@ export function createPhoneServices({ apiUrl, mapboxToken }: PhoneSettings): Dev
   return {
     apiUrl: apiUrl.replace(/\/+$/, ''),
     fetch: fetchWholeResponse,
-    clock: { getNowMs: () => Date.now() },
+    clock: phoneClock,
     isOnline: createOnlineSignal(),
     isForeground: createForegroundSignal(),
     database: phoneDatabase,
