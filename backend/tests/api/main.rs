@@ -5,6 +5,7 @@ mod auth;
 mod authorization;
 mod faults;
 mod generated_requests;
+mod imports;
 mod instances;
 mod invites;
 mod jobs;

@@ -68,6 +68,16 @@ describe.each(SERVERS)('$name', (server) => {
     expect(second.data).toEqual(WORKOUT);
   });
 
+  test('answers gone for a second import of one workout', async () => {
+    const createImport = () => serializeWorkout(buildWorkout({ origin: 'gpx' }));
+    await api.POST('/workouts', { body: createImport() });
+
+    await expect(api.POST('/workouts', { body: createImport() })).rejects.toMatchObject({
+      status: 410,
+      code: 'gone',
+    });
+  });
+
   test('patches only the workout fields that were sent, null included', async () => {
     await api.POST('/workouts', { body: WORKOUT });
     const body = { notes: null, calories: 0, startedAt: '2027-01-12T17:59:00.250Z' };

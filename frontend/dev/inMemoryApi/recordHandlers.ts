@@ -14,6 +14,8 @@ export const recordHandlers = {
     },
     post({ getUser, body, markCreated }) {
       const user = getUser();
+      if (!user.workouts[body.id] && repeatsStoredImport(user, body))
+        throw new HttpError(410, 'gone');
       return insertItem(user, user.workouts, dropUnknownRoute(user, body), markCreated);
     },
   },
@@ -75,4 +77,14 @@ export const recordHandlers = {
 function dropUnknownRoute(user: User, workout: Schemas['Workout']): Schemas['Workout'] {
   const hasRoute = workout.routeId !== null && Boolean(user.routes[workout.routeId]?.item);
   return hasRoute ? workout : { ...workout, routeId: null };
+}
+
+function repeatsStoredImport(user: User, workout: Schemas['Workout']): boolean {
+  const { origin, startedAt, endedAt, notes, caloriesSource } = workout;
+  const isImport = origin === 'gpx' || origin === 'health';
+  if (!isImport || notes !== null || caloriesSource === 'machine') return false;
+  return Object.values(user.workouts).some(
+    ({ item }) =>
+      item?.origin === origin && item.startedAt === startedAt && item.endedAt === endedAt,
+  );
 }

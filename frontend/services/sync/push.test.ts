@@ -174,3 +174,17 @@ test('loses and doubles nothing when the disk fills during an upload', async () 
 
   expect(await listServerWorkouts(server)).toMatchObject([{ id: OLDER.id, pointCount: 10 }]);
 });
+
+test('keeps one copy of a run that two phones import before they sync', async () => {
+  const { server, account } = await setUpPhone();
+  const { account: secondAccount } = await createSignedInPhone(server);
+  const firstCopy = buildWorkout({ origin: 'gpx' });
+  await account.store.createWorkout(firstCopy, buildPoints(10));
+  await account.sync.syncNow();
+
+  await secondAccount.store.createWorkout(buildWorkout({ origin: 'gpx' }), buildPoints(10));
+  await secondAccount.sync.syncNow();
+
+  expect(await listLocalWorkouts(secondAccount)).toMatchObject([{ id: firstCopy.id }]);
+  expect(await listServerWorkouts(server)).toMatchObject([{ id: firstCopy.id }]);
+});

@@ -14,7 +14,7 @@ use uuid::Uuid;
 use validator::Validate;
 
 use self::types::{Workout, WorkoutChanges};
-use crate::error::{ApiError, ApiResult};
+use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::extractors::{JsonBody, PathParam, Session, ValidJson, ValidQuery};
 use crate::revisions::{PullQuery, Resource, UserWrite, get_page_bounds};
 use crate::state::AppState;
@@ -66,7 +66,10 @@ async fn pull_workouts(
     responses(
         (status = CREATED, description = "The new workout", body = Workout),
         (status = OK, description = "The workout already stored under this id", body = Workout),
-        (status = GONE, description = "The id was deleted", body = ApiError),
+        (
+            status = GONE, body = ApiError,
+            description = "The id was deleted, or the workout repeats a stored import"
+        ),
     )
 )]
 async fn create_workout(
@@ -79,6 +82,13 @@ async fn create_workout(
     let Some(workout) = queries::insert_workout(&mut write, workout).await? else {
         return Ok((StatusCode::OK, Json(require_workout(&mut write, id).await?)));
     };
+    if workout.is_unedited_import()
+        && let Some(other_id) = queries::find_other_import(&mut write, id).await?
+    {
+        // Dropping `write` rolls the insert back. The phone deletes its copy and pulls the other.
+        let message = format!("workout {id} repeats the imported workout {other_id}");
+        return Err(ApiError::new(ErrorCode::Gone, message));
+    }
     write.commit().await?;
     Ok((StatusCode::CREATED, Json(workout)))
 }

@@ -110,6 +110,21 @@ pub async fn insert_workout(
     }))
 }
 
+/// Finds another import of the stored workout `id`, from the same source and with the same times.
+pub async fn find_other_import(write: &mut UserWrite, id: Uuid) -> sqlx::Result<Option<Uuid>> {
+    sqlx::query_scalar!(
+        "SELECT other.id FROM workouts AS workout
+        JOIN workouts AS other USING (user_id, origin, started_at, ended_at)
+        WHERE user_id = $1 AND workout.id = $2 AND other.id <> $2
+            AND other.origin IN ('gpx', 'health')
+        LIMIT 1",
+        write.user_id,
+        id
+    )
+    .fetch_optional(&mut *write.transaction)
+    .await
+}
+
 /// Writes the editable fields of an existing workout, and returns it as stored.
 pub async fn update_workout(write: &mut UserWrite, workout: Workout) -> sqlx::Result<Workout> {
     let route_id = sqlx::query_scalar!(

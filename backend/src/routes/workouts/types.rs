@@ -119,6 +119,15 @@ pub struct Workout {
     pub point_count: i32,
 }
 
+impl Workout {
+    /// True for an import without notes or typed calories, which a second copy can replace.
+    pub fn is_unedited_import(&self) -> bool {
+        matches!(self.origin, WorkoutOrigin::Gpx | WorkoutOrigin::Health)
+            && self.notes.is_none()
+            && !matches!(self.calories_source, CaloriesSource::Machine)
+    }
+}
+
 fn validate_preview(polylines: &[String]) -> Result<(), ValidationError> {
     let total_length: usize = polylines.iter().map(String::len).sum();
     if total_length > MAX_PREVIEW_LENGTH {
