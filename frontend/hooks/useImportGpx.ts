@@ -2,16 +2,32 @@ import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
+import { showErrorToast } from '../components/toast';
 import { useAccount } from '../contexts/AccountContext';
 import { useProfile } from '../contexts/ProfileContext';
 import { useServices } from '../contexts/ServicesContext';
 import { createProfileSnapshot } from '../domain/calories';
-import { importGpxFile, type GpxFileOutcome } from '../services/import/importGpxFile';
+import type { GpxRun } from '../domain/gpx/importGpx';
+import {
+  importGpxFile,
+  SAVE_FAILURE_MESSAGE,
+  saveGpxRun,
+  type GpxFileOutcome,
+} from '../services/import/importGpxFile';
+
+/** An import continues after its screen closes. Two at once could both miss a duplicate. */
+const IMPORT_SCOPE = { id: 'importGpx' };
 
 export interface GpxFileResult {
   id: string;
   fileName: string;
   outcome: GpxFileOutcome;
+}
+
+/** The runner's answer that a possible walk was a run. */
+export interface RunConfirmation {
+  resultId: string;
+  run: GpxRun;
 }
 
 export interface ImportProgress {
@@ -51,11 +67,24 @@ export function useImportGpx() {
 
   const { mutate, isPending, isError } = useMutation({
     mutationFn: pickAndImportFiles,
-    // An import continues after its screen closes. Two at once could both miss a duplicate.
-    scope: { id: 'importGpx' },
+    scope: IMPORT_SCOPE,
+  });
+  const { mutate: confirmRun } = useMutation({
+    mutationFn: ({ run }: RunConfirmation) => saveGpxRun(account, { ...run, mayBeWalk: false }),
+    onSuccess: (outcome, { resultId }) =>
+      setResults((earlierResults) =>
+        earlierResults.map((result) =>
+          result.id === resultId && result.outcome.kind === 'possibleWalk'
+            ? { ...result, outcome }
+            : result,
+        ),
+      ),
+    onError: () => showErrorToast(SAVE_FAILURE_MESSAGE),
+    scope: IMPORT_SCOPE,
   });
   return {
     importFiles: () => mutate(),
+    confirmRun,
     isImporting: isPending,
     hasPickerFailed: isError,
     progress,

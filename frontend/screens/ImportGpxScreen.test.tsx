@@ -4,6 +4,7 @@ import { listRoutes } from '../services/database/routes';
 import { buildGpx, removeTimestamps } from '../test/gpx';
 import { doublePressButton, pressButton, pressTab } from '../test/interactions';
 import { renderApp } from '../test/renderApp';
+import { listLocalWorkouts } from '../test/testPhone';
 import { createFixes } from '../test/tracks';
 
 const FIXES = createFixes({ durationSec: 600 });
@@ -26,6 +27,48 @@ test('gives a result for each file, and goes on after a refused one', async () =
   expect(await screen.findByText('1 run added')).toBeVisible();
   expect(screen.getByText(/1\.80 km · 10:00/)).toBeVisible();
   expect(screen.getByText(/This file says it is a bike ride/)).toBeVisible();
+});
+
+describe('a track at walking pace', () => {
+  async function importSlowTrack(type?: string) {
+    const phone = await openImportScreen();
+    const text = buildGpx([createFixes({ durationSec: 600, speedMps: 1.5 })], { type });
+    phone.controls.filePicker.queueFiles([{ name: 'slow.gpx', text }]);
+    await pressButton('Choose files');
+    return phone;
+  }
+
+  it('is left out when the file names no sport', async () => {
+    const { account } = await importSlowTrack();
+
+    expect(await screen.findByText(/0\.90 km in 10:00 is walking pace/)).toBeVisible();
+    expect(await listLocalWorkouts(account)).toEqual([]);
+  });
+
+  it('is imported once when the runner says it was a run', async () => {
+    const { account } = await importSlowTrack();
+
+    await doublePressButton('Import as a run');
+
+    expect(await screen.findByText('1 run added')).toBeVisible();
+    expect(await listLocalWorkouts(account)).toMatchObject([{ distanceM: 900 }]);
+  });
+
+  it('keeps the question when the save fails', async () => {
+    const { sqlite } = await importSlowTrack();
+    sqlite.setWriteFailure(true);
+
+    await pressButton('Import as a run');
+
+    expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
+    expect(screen.getByText('Was this a run?')).toBeVisible();
+  });
+
+  it('is imported without a question when the file says it is a run', async () => {
+    await importSlowTrack('running');
+
+    expect(await screen.findByText('1 run added')).toBeVisible();
+  });
 });
 
 test('shows which file is being imported', async () => {

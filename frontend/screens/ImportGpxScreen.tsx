@@ -16,7 +16,7 @@ import { spacing } from '../theme';
 import { FileResultCard } from './importGpx/FileResultCard';
 
 /** Files that need the runner's attention come first, so that a long list cannot hide them. */
-const RESULT_RANKS = { refused: 0, route: 1, imported: 2, duplicate: 3 };
+const RESULT_RANKS = { refused: 0, possibleWalk: 1, route: 2, imported: 3, duplicate: 4 };
 
 function sortResults(results: GpxFileResult[]): GpxFileResult[] {
   return [...results].sort((a, b) => RESULT_RANKS[a.outcome.kind] - RESULT_RANKS[b.outcome.kind]);
@@ -55,7 +55,8 @@ function ImportTotals({ results }: { results: GpxFileResult[] }) {
 }
 
 export function ImportGpxScreen({ navigation }: RootScreenProps<'ImportGpx'>) {
-  const { importFiles, isImporting, hasPickerFailed, progress, results } = useImportGpx();
+  const { importFiles, confirmRun, isImporting, hasPickerFailed, progress, results } =
+    useImportGpx();
   const hasResults = results.length > 0;
 
   return (
@@ -88,7 +89,7 @@ export function ImportGpxScreen({ navigation }: RootScreenProps<'ImportGpx'>) {
       )}
       <ImportTotals results={results} />
       {sortResults(results).map((result) => (
-        <FileResultCard key={result.id} result={result} />
+        <FileResultCard key={result.id} result={result} onConfirmRun={confirmRun} />
       ))}
     </Screen>
   );

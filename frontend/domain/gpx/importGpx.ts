@@ -18,14 +18,18 @@ import { orderFixes } from './timestampOrder';
 const ASSUMED_ACCURACY_M = 5;
 /** 3:00 per km. A faster track that does not declare itself a run is far more often a ride. */
 const MAX_UNDECLARED_SPEED_KMH = 20;
+/** People break into a run at about this speed. */
+const MAX_WALKING_SPEED_KMH = 7;
 const MAX_PAUSE_MS = 12 * 60 * 60 * 1000;
 const MIN_ROUTE_DISTANCE_M = 50;
 const PARSE_PROGRESS_RATIO = 0.85;
 
-interface GpxRun {
+export interface GpxRun {
   kind: 'run';
   workout: Workout;
   points: TrackPoint[];
+  /** The file names no sport and moves at walking pace, so only the runner knows what it was. */
+  mayBeWalk: boolean;
 }
 
 export interface GpxRoute {
@@ -100,7 +104,7 @@ function selectRunTracks(tracks: GpxTrack[], creator: string) {
   }
   return {
     runTracks: otherSport ? tracks.filter((_, index) => sports[index]?.kind === 'run') : tracks,
-    maxSpeedKmh: isDeclaredRun ? MAX_SPEED_KMH : MAX_UNDECLARED_SPEED_KMH,
+    isDeclaredRun,
   };
 }
 
@@ -138,7 +142,7 @@ async function buildRun(
   tracks: GpxTrack[],
   { workoutId, snapshot, onProgress }: Required<ImportOptions>,
 ): Promise<GpxRun> {
-  const { runTracks, maxSpeedKmh } = selectRunTracks(tracks, document.creator);
+  const { runTracks, isDeclaredRun } = selectRunTracks(tracks, document.creator);
   const segments = runTracks
     .flatMap((track) => track.segments.map(convertToFixes))
     .filter((segment) => segment.length > 0);
@@ -148,6 +152,7 @@ async function buildRun(
     document.recording && matchesTrack(document.recording, segments.flat())
       ? document.recording
       : null;
+  const maxSpeedKmh = isDeclaredRun ? MAX_SPEED_KMH : MAX_UNDECLARED_SPEED_KMH;
   const intervals = recording ? segments : findActiveIntervals(segments, maxSpeedKmh);
   if (intervals.length === 0) throw createTooShortError();
 
@@ -168,7 +173,8 @@ async function buildRun(
   const heartRate = summariseBpm(
     listPoints(runTracks).flatMap((point) => point.heartRateBpm ?? []),
   );
-  return { kind: 'run', workout: { ...workout, ...heartRate }, points };
+  const mayBeWalk = !isDeclaredRun && measureSampling(points).speedKmh < MAX_WALKING_SPEED_KMH;
+  return { kind: 'run', workout: { ...workout, ...heartRate }, points, mayBeWalk };
 }
 
 /** Throws a `GpxError` that names the cause when the file is neither a run nor a route. */

@@ -3,9 +3,9 @@ import { getLoopPosition } from '../../dev/standIns/loop';
 import { buildGpx, removeTimestamps } from '../../test/gpx';
 import { expect, test } from '../support/scenes';
 
-function createLoopPoints(ageDays: number) {
+function createLoopPoints(ageDays: number, speedMps = 2.9) {
   return Array.from({ length: 1801 }, (_, second) => ({
-    ...getLoopPosition(second * 2.9),
+    ...getLoopPosition(second * speedMps),
     timestampMs: START_TIME_MS - ageDays * 86_400_000 + second * 1000,
   }));
 }
@@ -22,6 +22,7 @@ test('import GPX', async ({ page, phone, account, captureScene }) => {
     { name: 'Commute.gpx', text: buildGpx([createLoopPoints(3)], { type: 'cycling' }) },
     { name: 'Evening_Run.gpx', text: buildGpx([points]) },
     { name: 'activity_15461078709 (copy from the old phone).gpx', text: buildGpx([points]) },
+    { name: 'route_2027-01-10_6.05pm.gpx', text: buildGpx([createLoopPoints(4, 1.4)]) },
     { name: 'Canal 5k.gpx', text: buildGpx([removeTimestamps(points)]) },
   ]);
   await page.getByRole('button', { name: 'Choose files' }).click();

@@ -10,17 +10,18 @@ import { SaveRouteSheet } from '../../components/SaveRouteSheet';
 import { Text } from '../../components/Text';
 import { WorkoutRow } from '../../components/WorkoutRow';
 import { useProfile } from '../../contexts/ProfileContext';
-import { formatDistance } from '../../domain/format';
+import { formatDistance, formatDuration } from '../../domain/format';
 import type { GpxRoute } from '../../domain/gpx/importGpx';
 import type { Workout } from '../../domain/models';
 import { useCalendar } from '../../hooks/useCalendar';
-import type { GpxFileResult } from '../../hooks/useImportGpx';
+import type { GpxFileResult, RunConfirmation } from '../../hooks/useImportGpx';
 import { ROUTE_NAME_MAX_LENGTH } from '../../hooks/useRouteNameForm';
 import { spacing, type ColorName } from '../../theme';
 
 const STATUSES = {
   imported: { icon: 'checkmark-circle', color: 'success', label: 'Imported' },
   duplicate: { icon: 'copy-outline', color: 'textMuted', label: 'Already in your history' },
+  possibleWalk: { icon: 'help-circle-outline', color: 'accentText', label: 'Was this a run?' },
   route: { icon: 'map-outline', color: 'accentText', label: 'A route, not a run' },
   savedRoute: { icon: 'checkmark-circle', color: 'success', label: 'Saved to your routes' },
   refused: { icon: 'alert-circle', color: 'danger', label: 'Not imported' },
@@ -102,10 +103,45 @@ function RouteOfferCard({ fileName, route }: { fileName: string; route: GpxRoute
   );
 }
 
+interface WalkQuestionCardProps {
+  fileName: string;
+  workout: Workout;
+  onConfirm: () => void;
+}
+
+function WalkQuestionCard({ fileName, workout, onConfirm }: WalkQuestionCardProps) {
+  const { units } = useProfile();
+  const effortText = `${formatDistance(workout.distanceM ?? 0, units)} in ${formatDuration(workout.durationSec)}`;
+  return (
+    <StatusCard status="possibleWalk" fileName={fileName}>
+      <Text>{`${effortText} is walking pace, and the file doesn’t name a sport, so we left it out.`}</Text>
+      <Button label="Import as a run" variant="secondary" size="small" onPress={onConfirm} />
+    </StatusCard>
+  );
+}
+
+interface FileResultCardProps {
+  result: GpxFileResult;
+  onConfirmRun: (confirmation: RunConfirmation) => void;
+}
+
 /** Memoised, because the screen renders at every progress report. */
-export const FileResultCard = memo(function FileResultCard({ result }: { result: GpxFileResult }) {
-  const { fileName, outcome } = result;
+export const FileResultCard = memo(function FileResultCard({
+  result,
+  onConfirmRun,
+}: FileResultCardProps) {
+  const { id, fileName, outcome } = result;
   if (outcome.kind === 'route') return <RouteOfferCard fileName={fileName} route={outcome} />;
+  if (outcome.kind === 'possibleWalk') {
+    const { run } = outcome;
+    return (
+      <WalkQuestionCard
+        fileName={fileName}
+        workout={run.workout}
+        onConfirm={() => onConfirmRun({ resultId: id, run })}
+      />
+    );
+  }
   return (
     <StatusCard status={outcome.kind} fileName={fileName}>
       {outcome.kind === 'refused' ? (
