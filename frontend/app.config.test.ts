@@ -13,7 +13,11 @@ let android: NativeFiles['android'];
 beforeAll(() => {
   const output = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
     cwd: __dirname,
-    env: { ...process.env, LINK_HOST: 'links.example.com' },
+    env: {
+      ...process.env,
+      LINK_HOST: 'links.example.com',
+      EXPO_PUBLIC_API_URL: 'https://api.example.com/',
+    },
     encoding: 'utf8',
   });
   ({ ios, android } = JSON.parse(output)._internal.modResults as NativeFiles);
@@ -99,9 +103,34 @@ describe('Android', () => {
     );
   });
 
+  test('points the privacy policy link of Health Connect at the server', () => {
+    expect(android.manifest.manifest.application?.[0]?.['meta-data']).toContainEqual({
+      $: {
+        'android:name': 'app.hopmile.PRIVACY_POLICY_URL',
+        'android:value': 'https://api.example.com/privacy',
+      },
+    });
+  });
+
   test('sets the minimum API level that Health Connect needs', () => {
     expect(android.gradleProperties).toContainEqual(
       expect.objectContaining({ key: 'android.minSdkVersion', value: '26' }),
     );
   });
+});
+
+test.each([
+  ['apple', ['uptime']],
+  ['android', ['privacy-policy', 'uptime']],
+])('links the native modules of the app on %s', (platform, expectedNames) => {
+  const output = execFileSync(
+    'npx',
+    ['expo-modules-autolinking', 'resolve', '--platform', platform, '--json'],
+    { cwd: __dirname, encoding: 'utf8' },
+  );
+
+  const { modules } = JSON.parse(output) as { modules: { packageName: string }[] };
+  expect(modules.map(({ packageName }) => packageName)).toEqual(
+    expect.arrayContaining(expectedNames),
+  );
 });

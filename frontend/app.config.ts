@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
 
 const APP_ID = 'app.hopmile';
 const BRAND_BACKGROUND = '#16110C';
@@ -91,7 +92,6 @@ const config: ExpoConfig = {
           'Hopmile saves your runs and gym workouts, with their distance and calories, to Apple Health.',
       },
     ],
-    'react-native-health-connect',
     // Health Connect needs API level 26.
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     '@rnmapbox/maps',
@@ -109,4 +109,19 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/**
+ * Gives modules/privacy-policy its URL. That module replaces react-native-health-connect's plugin,
+ * which points Health Connect's privacy policy link at the app's main screen.
+ */
+const withPrivacyPolicyUrl: ConfigPlugin = (baseConfig) =>
+  withAndroidManifest(baseConfig, (manifestConfig) => {
+    const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } = AndroidConfig.Manifest;
+    addMetaDataItemToMainApplication(
+      getMainApplicationOrThrow(manifestConfig.modResults),
+      'app.hopmile.PRIVACY_POLICY_URL',
+      `${process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, '')}/privacy`,
+    );
+    return manifestConfig;
+  });
+
+export default withPrivacyPolicyUrl(config);
