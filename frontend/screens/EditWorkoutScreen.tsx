@@ -9,6 +9,7 @@ import { useProfile } from '../contexts/ProfileContext';
 import { createMachineForm, getMachineChanges } from '../domain/machineWorkout';
 import type { Workout, WorkoutChanges } from '../domain/models';
 import { useUpdateWorkout, useWorkout } from '../hooks/useWorkouts';
+import { createFullHistoryParams } from '../navigation/destinations';
 import type { RootScreenProps } from '../navigation/types';
 import { MachineForm } from './workoutForm/MachineForm';
 import { RunNotesForm } from './workoutForm/RunNotesForm';
@@ -46,8 +47,10 @@ export function EditWorkoutScreen({ navigation, route }: RootScreenProps<'EditWo
       {workout === null && (
         <EmptyState
           icon="trash-outline"
-          title="This workout is gone"
-          message="It was deleted on another phone."
+          title="This workout was deleted"
+          message="It was removed on another phone signed in to your account."
+          actionLabel="Open History"
+          onAction={() => navigation.popTo('Tabs', createFullHistoryParams())}
         />
       )}
     </Screen>

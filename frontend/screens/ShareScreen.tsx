@@ -42,6 +42,7 @@ export function ShareScreen({ navigation, route }: RootScreenProps<'Share'>) {
       {storedWorkout.isError && <ErrorState onRetry={() => storedWorkout.refetch()} />}
       {storedWorkout.isSuccess && (
         <EmptyState
+          icon="trash-outline"
           title="This workout was deleted"
           message="Pick another one from History to share."
           actionLabel="Open History"

@@ -128,6 +128,14 @@ test('workout detail of a long run', async ({ page, phone, account, captureScene
 
   await page.getByRole('button', { name: 'Delete workout' }).click();
   await captureScene('workout-detail-delete');
+  await getButton(page, 'Cancel').click();
+
+  await page.evaluate(() => {
+    window.hopmileFlowBridge.launchApp().device.sharing.shareFile = () => new Promise(() => {});
+  });
+  await getButton(page, 'Export GPX').click();
+  await expect(page.getByLabel('Exporting')).toBeVisible();
+  await captureScene('workout-detail-exporting');
 });
 
 test('workout detail without its track', async ({ page, phone, account, captureScene }) => {

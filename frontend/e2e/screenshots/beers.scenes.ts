@@ -42,6 +42,32 @@ test('beers offline with a cache', async ({ page, phone, account, captureScene }
   await captureScene('beers-offline-cached', { includeSmall: true });
 });
 
+test('beers from the last known position', async ({ page, phone, account, captureScene }) => {
+  await phone.signIn(account);
+  await page.getByText('Data provided by Untappd').waitFor();
+  await phone.controls.location.setHasSignal(false);
+  await phone.relaunch();
+  await page.getByText('Last known location').scrollIntoViewIfNeeded();
+  await captureScene('beers-home-last-position');
+  await openBeersTab(page);
+  await captureScene('beers-last-position', { includeSmall: true });
+});
+
+test('beers with a cache that cannot be read', async ({ page, phone, account, captureScene }) => {
+  await page.evaluate(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (key.startsWith('venueSearch')) throw new Error('simulated read failure');
+      return getItem.call(this, key);
+    };
+  });
+  await phone.signIn(account);
+  await page.getByText('Beers didn’t load').waitFor();
+  await captureScene('beers-home-error');
+  await openBeersTab(page);
+  await captureScene('beers-error');
+});
+
 test('beers with long names', async ({ page, phone, account, captureScene }) => {
   const longBeer = {
     externalId: '9',
@@ -106,6 +132,9 @@ test('beers without location or connection', async ({ page, phone, account, capt
 
   await phone.controls.location.setPermission('undetermined');
   await captureRelaunch('location-unasked', 'Find good beer close by');
+
+  await phone.controls.location.setPermission('disabled');
+  await captureRelaunch('location-off', 'Location is switched off');
 
   await phone.controls.location.setPermission('always');
   await phone.controls.location.setHasSignal(false);

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/scenes';
-import { breakDatabase, stallDatabaseReads } from './databaseFaults';
+import { breakDatabase, relaunchWithBrokenDatabase, stallDatabaseReads } from './databaseFaults';
 
 const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name }).click();
@@ -58,6 +58,30 @@ for (const [name, openScreen] of Object.entries(SCREENS)) {
     await captureScene(`${name}-storage-error`);
   });
 }
+
+for (const name of ['share', 'edit-workout']) {
+  test(`${name} of a workout that another phone deletes`, async ({
+    page,
+    phone,
+    account,
+    captureScene,
+  }) => {
+    const run = await account.createRun();
+    await phone.signIn(account);
+    await SCREENS[name]?.(page);
+    await account.request('DELETE', `/workouts/${run.id}`);
+    await phone.reopen();
+    await expect(page.getByRole('heading', { name: 'This workout was deleted' })).toBeVisible();
+    await captureScene(`${name}-deleted`);
+  });
+}
+
+test('a database that cannot open', async ({ page, phone, account, captureScene }) => {
+  await phone.signIn(account);
+  await relaunchWithBrokenDatabase(phone);
+  await expect(page.getByText('Hopmile can’t open your workouts')).toBeVisible();
+  await captureScene('launch-storage-error', { includeSmall: true });
+});
 
 test('a screen that throws', async ({ page, phone, account, captureScene }) => {
   await phone.signIn(account);

@@ -1,4 +1,5 @@
 import { START_TIME_MS } from '../../dev/standIns/clock';
+import { pressAddMenuRow } from '../support/navigation';
 import { expect, test } from '../support/scenes';
 
 const HOUR_MS = 3_600_000;
@@ -45,4 +46,26 @@ test('import from health', async ({ page, phone, account, captureScene }) => {
   await expect(page.getByText('Imported 3 workouts')).toBeVisible();
   await openImport();
   await captureAfterReturn('up-to-date', 'You’re up to date');
+});
+
+test('import from health during a restore', async ({ page, phone, account, captureScene }) => {
+  await page.route('**/workouts?*', () => undefined);
+  await phone.controls.health.setPermission('granted');
+  await phone.signIn(account);
+  await pressAddMenuRow(page, 'Import from Health');
+  await expect(page.getByText('Your history is still arriving')).toBeVisible();
+  await captureScene('import-health-restoring');
+});
+
+test('add workout with health calories', async ({ page, phone, account, captureScene }) => {
+  const times = { startMs: START_TIME_MS - HOUR_MS / 2, endMs: START_TIME_MS, durationSec: 1800 };
+  await phone.controls.health.setPermission('granted');
+  await phone.controls.health.addWorkouts([
+    { ...times, id: 'watch', type: 'treadmill', distanceM: null, calories: 342 },
+  ]);
+  await phone.signIn(account);
+  await page.getByRole('button', { name: 'Add workout' }).click();
+  await page.getByLabel('Duration').fill('30');
+  await page.getByRole('switch', { name: 'Use 342 kcal' }).click();
+  await captureScene('add-workout-health-calories', { includeSmall: true });
 });

@@ -1,5 +1,11 @@
 import { getButton, openRunSetup, pressStart, startRun } from '../support/run';
 import { expect, test } from '../support/scenes';
+import {
+  breakDatabase,
+  relaunchWithStalledRecovery,
+  stallDatabaseReads,
+  waitForSync,
+} from './databaseFaults';
 
 test('run setup', async ({ page, phone, account, captureScene }) => {
   await account.createRoute({ name: 'River loop' });
@@ -95,4 +101,52 @@ test('live run at the start', async ({ phone, account, captureScene }) => {
   await startRun(phone);
   await phone.controls.location.run({ durationSec: 2 });
   await captureScene('live-run-start');
+});
+
+test('live run on a full disk', async ({ page, phone, account, captureScene }) => {
+  await phone.signIn(account);
+  await startRun(phone);
+  await phone.controls.location.run({ durationSec: 600 });
+  await breakDatabase(page, 'write');
+  await phone.controls.location.run({ durationSec: 30 });
+  await expect(page.getByText(/can’t store this run/)).toBeVisible();
+  await captureScene('live-run-storage-error', { includeSmall: true });
+
+  await getButton(page, 'Hold to finish').hover();
+  await page.mouse.down();
+  await expect(getButton(page, 'Resume')).toBeVisible();
+  await page.mouse.up();
+  await captureScene('live-run-finish-failed', { includeSmall: true });
+});
+
+test('live run after the permission is revoked', async ({ page, phone, account, captureScene }) => {
+  await phone.signIn(account);
+  await startRun(phone);
+  await phone.controls.location.run({ durationSec: 600 });
+  await phone.controls.location.setPermission('denied');
+  await phone.reopen();
+  await expect(page.getByText(/precise location to keep recording/)).toBeVisible();
+  await captureScene('live-run-permission-revoked', { includeSmall: true });
+
+  await getButton(page, 'Resume').click();
+  await captureScene('live-run-resume-refused', { includeSmall: true });
+});
+
+test('measuring a long run', async ({ page, phone, account, captureScene }) => {
+  await phone.signIn(account);
+  await waitForSync(page);
+  await startRun(phone);
+  await phone.controls.location.run({ durationSec: 12_000, batchSize: 1000 });
+
+  // The profile is not read again: the reads are the fix count and the first page.
+  await stallDatabaseReads(page, 2);
+  await getButton(page, 'Hold to finish').hover();
+  await page.mouse.down();
+  await expect(page.getByLabel('Measuring your run')).toBeVisible();
+  await page.mouse.up();
+  await captureScene('live-run-measuring', { includeSmall: true });
+
+  await relaunchWithStalledRecovery(phone);
+  await expect(page.getByLabel('Measuring your run').last()).toBeVisible();
+  await captureScene('run-recovery-measuring');
 });
