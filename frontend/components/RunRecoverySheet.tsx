@@ -9,10 +9,10 @@ import { useRunClockValue } from '../hooks/useRunClockValue';
 import { useRunCommand } from '../hooks/useRunCommand';
 import { useStartRun } from '../hooks/useStartRun';
 import { Button } from './Button';
+import { MeasuringProgress } from './MeasuringProgress';
 import { Metric } from './Metric';
 import { MetricGrid } from './MetricGrid';
 import { Notice } from './Notice';
-import { ProgressBar } from './ProgressBar';
 import { Sheet } from './Sheet';
 
 export function RunRecoverySheet() {
@@ -57,7 +57,7 @@ function RecoveryChoice() {
           <Metric label="kcal" value={formatInteger(liveRun.totals.calories)} />
         </MetricGrid>
       )}
-      {progress !== null && <ProgressBar value={progress} label="Measuring your run" />}
+      {progress !== null && <MeasuringProgress value={progress} />}
       {errorMessage && (
         <Notice icon="alert-circle-outline" tone="error">
           {errorMessage}

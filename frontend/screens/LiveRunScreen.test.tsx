@@ -180,6 +180,16 @@ describe('Live run', () => {
     expect(screen.getByText(/can’t store this run/)).toBeOnTheScreen();
   });
 
+  it('says why a resume failed', async () => {
+    const { controls } = await startRun();
+    await pressButton('Pause');
+    controls.location.setTrackingRefused(true);
+
+    await pressButton('Resume');
+
+    expect(await screen.findByText(/wouldn’t start GPS/)).toBeOnTheScreen();
+  });
+
   it('finishes through the accessibility action', async () => {
     await startRun();
     fireEvent(screen.getByRole('button', { name: 'Hold to finish' }), 'accessibilityAction');

@@ -54,13 +54,13 @@ export function ReportLayout({
           isPictureHidden && [surface, styles.solidBar],
         ]}
       >
-        <View style={styles.barSide}>{topLeft}</View>
+        <View style={styles.barLeft}>{topLeft}</View>
         {isPictureHidden && (
           <Text variant="heading" numberOfLines={1} style={styles.barTitle}>
             {title}
           </Text>
         )}
-        <View style={styles.barSide}>{topRight}</View>
+        <View style={styles.barRight}>{topRight}</View>
       </View>
       <ScrollView
         bounces={false}
@@ -112,7 +112,16 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   solidBar: { ...shadows.card, borderBottomWidth: StyleSheet.hairlineWidth },
-  barSide: { minWidth: TOUCH_TARGET, flexDirection: 'row', gap: spacing.xs },
+  // Equal sides centre the title. The left one holds a single button, and gives way to a long title.
+  barLeft: { flexGrow: 1, flexBasis: 0, minWidth: TOUCH_TARGET, flexDirection: 'row' },
+  barRight: {
+    flexGrow: 1,
+    flexBasis: 0,
+    minWidth: 2 * TOUCH_TARGET + spacing.xs,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+  },
   barTitle: { flexShrink: 1 },
   picture: { marginBottom: -radii.xl, overflow: 'hidden' },
   panel: {

@@ -129,6 +129,7 @@ test('live run after the permission is revoked', async ({ page, phone, account, 
   await captureScene('live-run-permission-revoked', { includeSmall: true });
 
   await getButton(page, 'Resume').click();
+  await expect(page.getByText(/Turn it on in Settings/)).toBeVisible();
   await captureScene('live-run-resume-refused', { includeSmall: true });
 });
 

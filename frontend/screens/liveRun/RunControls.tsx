@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { ProgressBar } from '../../components/ProgressBar';
+import { MeasuringProgress } from '../../components/MeasuringProgress';
+import { showErrorToast } from '../../components/toast';
 import type { PauseReason } from '../../domain/recording';
 import { useRecorderProgress } from '../../hooks/useFinishedRun';
 import { useRunCommand } from '../../hooks/useRunCommand';
@@ -10,7 +10,8 @@ import { spacing } from '../../theme';
 import { HoldToFinishButton } from './HoldToFinishButton';
 
 export function RunControls({ pauseReason }: { pauseReason: PauseReason | null }) {
-  const { runCommand, errorMessage } = useRunCommand();
+  // A toast, because RunNotices already shows a lasting cause such as a full disk.
+  const { runCommand } = useRunCommand(showErrorToast);
   const progress = useRecorderProgress();
   // An auto-pause ends by itself, so the button offers to make it a manual one.
   const isPaused = pauseReason !== null && pauseReason !== 'auto';
@@ -18,12 +19,7 @@ export function RunControls({ pauseReason }: { pauseReason: PauseReason | null }
 
   return (
     <>
-      {errorMessage && (
-        <Notice icon="alert-circle-outline" tone="error">
-          {errorMessage}
-        </Notice>
-      )}
-      {progress !== null && <ProgressBar value={progress} label="Measuring your run" />}
+      {progress !== null && <MeasuringProgress value={progress} />}
       <View style={styles.buttons}>
         <View style={styles.pauseButton}>
           <Button
