@@ -33,8 +33,7 @@ export function buildHealthCopy(workout: Workout): HealthCopy {
     id: workout.id,
     type: workout.type,
     startMs: workout.startedAtMs,
-    // Both stores refuse an end before the start, which a clock set back mid-run produces.
-    endMs: Math.max(workout.endedAtMs, workout.startedAtMs + workout.durationSec * 1000),
+    endMs: workout.endedAtMs,
     durationSec: workout.durationSec,
     distanceM: workout.distanceM,
     // Calories that came from the store would count twice if they were written back.

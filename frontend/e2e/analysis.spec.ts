@@ -1,10 +1,23 @@
 import { START_TIME_MS } from '../dev/standIns/clock';
+import type { TestAccount } from './support/account';
 import { deleteWorkout } from './support/forms';
 import { openProgress } from './support/navigation';
+import type { Phone } from './support/phone';
 import { finishRun, getButton, saveRun, startRun } from './support/run';
 import { expect, test } from './support/test';
 
 const DAY_MS = 86_400_000;
+
+async function openRestoredRunOffline(phone: Phone, account: TestAccount) {
+  const { page } = phone;
+  await account.createRun();
+  await phone.signIn(account);
+  const row = page.getByRole('button', { name: /Afternoon run/ });
+  await expect(row).toBeVisible();
+  await phone.controls.network.setValue(false);
+  await row.click();
+  await expect(page.getByText('You’re offline. Splits and charts')).toBeVisible();
+}
 
 test('a forgotten finish is cut from the saved run', async ({ page, phone, account, database }) => {
   await phone.signIn(account);
@@ -29,13 +42,7 @@ test('a forgotten finish is cut from the saved run', async ({ page, phone, accou
 });
 
 test('a restored run downloads its splits and charts', async ({ page, phone, account }) => {
-  await account.createRun();
-  await phone.signIn(account);
-  const row = page.getByRole('button', { name: /Afternoon run/ });
-  await expect(row).toBeVisible();
-  await phone.controls.network.setValue(false);
-  await row.click();
-  await expect(page.getByText('You’re offline. Splits and charts')).toBeVisible();
+  await openRestoredRunOffline(phone, account);
   await expect(page.getByTestId('map-path').first()).toBeVisible();
 
   await phone.controls.network.setValue(true);
@@ -51,13 +58,7 @@ test('the actions of Workout detail stay still while its charts load', async ({
   phone,
   account,
 }) => {
-  await account.createRun();
-  await phone.signIn(account);
-  const row = page.getByRole('button', { name: /Afternoon run/ });
-  await expect(row).toBeVisible();
-  await phone.controls.network.setValue(false);
-  await row.click();
-  await expect(page.getByText('You’re offline. Splits and charts')).toBeVisible();
+  await openRestoredRunOffline(phone, account);
   const getActionBoxes = () =>
     Promise.all(
       ['Delete workout', 'Export GPX', 'Share'].map((name) => getButton(page, name).boundingBox()),

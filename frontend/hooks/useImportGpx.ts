@@ -71,6 +71,7 @@ export function useImportGpx() {
   });
   const { mutate: confirmRun } = useMutation({
     mutationFn: ({ run }: RunConfirmation) => saveGpxRun(account, { ...run, mayBeWalk: false }),
+    // Only the first outcome applies: a second tap finds the run stored and reports a duplicate.
     onSuccess: (outcome, { resultId }) =>
       setResults((earlierResults) =>
         earlierResults.map((result) =>

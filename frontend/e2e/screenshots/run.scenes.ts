@@ -139,7 +139,7 @@ test('measuring a long run', async ({ page, phone, account, captureScene }) => {
   await startRun(phone);
   await phone.controls.location.run({ durationSec: 12_000, batchSize: 1000 });
 
-  // The profile is not read again: the reads are the fix count and the first page.
+  // The two reads are the fix count and the first page of fixes.
   await stallDatabaseReads(page, 2);
   await getButton(page, 'Hold to finish').hover();
   await page.mouse.down();
